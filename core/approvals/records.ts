@@ -1,0 +1,5 @@
+export interface ApprovalDoc {
+  id: string;
+  submitterId: string;
+  approverId: string;
+}

@@ -1,0 +1,3 @@
+import type { CallTable } from '../callTable';
+
+export const cuttingCalls = {} satisfies CallTable;
