@@ -1,0 +1,2 @@
+export { getMedia } from './getMedia';
+export { putPhoto } from './putPhoto';

@@ -1,0 +1,3 @@
+export { commitOnce } from './commitOnce';
+export type { CallContext, Handler } from './handler';
+export { loadCompany, loadJob } from './load';
