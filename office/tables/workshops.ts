@@ -1,0 +1,18 @@
+import { readTable, text } from '../csv';
+import type { Importer } from './kinds';
+import { plan } from './plan';
+import { code } from './references';
+
+const columns = {
+  code: code(['code', 'workshop code', 'workshop', '编码', '编号', '车间编码', '车间编号']),
+  name: text(['name', 'workshop name', '名称', '车间名称']),
+};
+
+export const importWorkshops: Importer = async bytes => {
+  const { save } = await plan(readTable(bytes, columns), {
+    into: 'workshops',
+    key: 'code',
+    record: row => ({ code: row.code, name: row.name }),
+  });
+  return save();
+};
