@@ -1,0 +1,3 @@
+export { colors, partColor, tones, type Tone } from './colors';
+export { radius, size, space } from './spacing';
+export { MAX_FONT_SCALE, typography } from './typography';

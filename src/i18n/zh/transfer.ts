@@ -1,0 +1,5 @@
+import type { transfer as english } from '../en/transfer';
+
+export const transfer: typeof english = {};
+
+export const transferRefusals = {};
