@@ -27,6 +27,7 @@ export interface JobPlan {
   netWeight: number;
   dueDay: Day | null;
   drawingKey: string;
+  drawingBytes: number;
   /** Set when the drawing is a picture and not a nest. Sizes are pixels. */
   picture: { type: 'png' | 'jpeg'; width: number; height: number } | null;
   /** A coarse copy of the drawing in base64, so that a list needs no download. */
@@ -60,6 +61,8 @@ export interface NestingPart {
   plannedQty: number;
   cutQty: number;
   scrapQty: number;
+  /** The cut reports that were counted here, so that a phone does not add a queued one again. */
+  reportIds: string[];
 }
 
 /** The only source of a part's figures. It never changes: another shape is a new revision. */

@@ -24,4 +24,6 @@ export const TIME_CLOCK_ID = 'main';
 export interface TimeClock {
   id: string;
   syncedAt: Instant;
+  /** Each employee's latest punch, by id, so that an older export cannot undo a newer one. */
+  lastPunches: Record<string, Instant>;
 }

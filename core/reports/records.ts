@@ -41,3 +41,17 @@ export interface RequiredPart {
   /** Of one piece, in kg. */
   netWeight: number;
 }
+
+export const REPORT_TYPES = [
+  'material',
+  'production',
+  'output',
+  'cost',
+  'budget',
+  'financial',
+  'finishedGoods',
+  'progress',
+  'workforce',
+] as const;
+
+export type ReportType = (typeof REPORT_TYPES)[number];

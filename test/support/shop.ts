@@ -123,6 +123,7 @@ export async function aJob(shop, { parts = { 'FL-201': 5 }, program = null, ...p
     plannedQty: parts[partNo],
     cutQty: 0,
     scrapQty: 0,
+    reportIds: [],
   }));
   const plannedQty = lines.reduce((sum, line) => sum + line.plannedQty, 0);
   const job = assignJob(
@@ -143,6 +144,7 @@ export async function aJob(shop, { parts = { 'FL-201': 5 }, program = null, ...p
       netWeight: plannedQty * 7.85,
       dueDay: null,
       drawingKey: '0'.repeat(64),
+      drawingBytes: 0,
       picture: null,
       thumbnail: null,
       programKey: await putMedia(programFile),

@@ -1,0 +1,3 @@
+export { v4 as newId } from 'uuid';
+export { queryClient } from './queryClient';
+export { runtime, startRuntime } from './runtime';

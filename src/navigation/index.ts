@@ -1,0 +1,2 @@
+export { ShopNavigator } from './ShopNavigator';
+export type { Routes, ScreenProps } from './types';

@@ -1,0 +1,73 @@
+import { v5 as nameBasedUuid } from 'uuid';
+import { create } from 'zustand';
+import { DAY } from '@core/shop/time';
+import { runtime } from '@/lib';
+import type { Source } from './sources';
+
+const FORMAT = 1;
+/** Far longer than a session may stay offline. */
+const KEPT_FOR = 30 * DAY;
+
+type Named = Pick<Source<unknown>, 'from' | 'key'>;
+
+/** The signed-in user's copies of server answers: their folder, and the files in it, oldest first. */
+export const useCopies = create(() => ({ folder: '', names: new Set<string>() }));
+
+const prefixOf = (from: string) => `${from.replace(/\/.*\//, '.')}-`;
+export const copyName = ({ from, key }: Named) =>
+  `${prefixOf(from)}${nameBasedUuid(key, nameBasedUuid.URL)}.json`;
+
+export async function openCopies(userId: string): Promise<void> {
+  const { files } = runtime().device;
+  const folder = `users/${userId}/copies`;
+  const names = new Set<string>();
+  for (const file of (await files.list(folder)).sort((a, b) => a.modifiedAt - b.modifiedAt)) {
+    if (Date.now() - file.modifiedAt < KEPT_FOR) names.add(file.name);
+    else await files.remove(`${folder}/${file.name}`);
+  }
+  useCopies.setState({ folder, names });
+}
+
+/** A copy that cannot be read is as good as none: the server has the original. */
+async function readFile(name: string): Promise<unknown> {
+  const { folder, names } = useCopies.getState();
+  if (!names.has(name)) return undefined;
+  try {
+    const stored = JSON.parse((await runtime().device.files.readText(`${folder}/${name}`)) ?? '');
+    return stored.format === FORMAT ? stored.value : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+export const readCopy = <Value>(source: Source<Value>) =>
+  readFile(copyName(source)) as Promise<Value | undefined>;
+
+/** Every record of a collection that any copy holds, each as it was last seen. */
+export async function savedRecords(from: string): Promise<{ id: string }[]> {
+  const names = [...useCopies.getState().names].filter(name => name.startsWith(prefixOf(from)));
+  const records = (await Promise.all(names.map(readFile))).flat().filter(Boolean);
+  return [...new Map((records as { id: string }[]).map(record => [record.id, record])).values()];
+}
+
+// Writes go one at a time, so that an older answer never lands on top of a newer one.
+let lastWrite: Promise<unknown> = Promise.resolve();
+
+export async function saveCopy<Value>(source: Source<Value>, value: Value): Promise<void> {
+  if (!source.kept) return;
+  const { folder } = useCopies.getState();
+  const name = copyName(source);
+  const write = () =>
+    runtime().device.files.writeText(
+      `${folder}/${name}`,
+      JSON.stringify({ format: FORMAT, value }),
+    );
+  await (lastWrite = lastWrite.then(write, write));
+
+  useCopies.setState(copies => {
+    if (copies.folder !== folder) return copies;
+    const names = new Set(copies.names);
+    names.delete(name);
+    return { names: names.add(name) };
+  });
+}

@@ -1,0 +1,72 @@
+import { getCountFromServer } from 'firebase/firestore';
+import { Unanswered, within } from '@api/unanswered';
+import type { Collection } from '@core/collections';
+import type { Query } from '@core/query';
+import { isOffline, useConnection } from '@/stores';
+import { readCopy, saveCopy, savedRecords } from './copies';
+import { compile, type Source } from './sources';
+
+const READ_TIMEOUT_MS = 15_000;
+const RELISTEN_MS = 10_000;
+
+async function serverAnswer<Value>(source: Source<Value>): Promise<Value> {
+  const stops: (() => void)[] = [];
+  const answer = new Promise<Value>((resolve, reject) => {
+    const giveUpIfOffline = () => isOffline() && reject(new Unanswered('offline'));
+    stops.push(source.listen(resolve, error => reject(new Unanswered(error.code))));
+    stops.push(useConnection.subscribe(giveUpIfOffline));
+    giveUpIfOffline();
+  });
+  return within(READ_TIMEOUT_MS, answer).finally(() => stops.forEach(stop => stop()));
+}
+
+/** The stored copy at once, else the server's answer, else what other copies can tell. */
+export async function read<Value>(source: Source<Value>): Promise<Value> {
+  const copy = await readCopy(source);
+  if (copy !== undefined) return copy;
+  try {
+    return await serverAnswer(source);
+  } catch (error) {
+    // A subcollection's copies belong to other parents, so they cannot stand in.
+    const saved = source.from.includes('/') ? [] : await savedRecords(source.from);
+    const found = source.among(saved);
+    if (found === undefined) throw error;
+    return found;
+  }
+}
+
+/** The server's answer, once its copy is on the device. */
+export async function download<Value>(source: Source<Value>): Promise<Value> {
+  const value = await serverAnswer(source);
+  await saveCopy(source, value);
+  return value;
+}
+
+/** Gives every answer of the server until stopped, and keeps the copy up to date. */
+export function watch<Value>(source: Source<Value>, onAnswer: (value: Value) => void): () => void {
+  let retry: ReturnType<typeof setTimeout> | undefined;
+  const listen = () =>
+    source.listen(
+      value => {
+        onAnswer(value);
+        // A full disk must not stop a live screen. The job then just lacks its offline mark.
+        saveCopy(source, value).catch(() => {});
+      },
+      () => {
+        clearTimeout(retry);
+        retry = setTimeout(() => {
+          stop();
+          stop = listen();
+        }, RELISTEN_MS);
+      },
+    );
+  let stop = listen();
+  return () => {
+    clearTimeout(retry);
+    stop();
+  };
+}
+
+export async function count<C extends Collection>(query: Query<C>): Promise<number> {
+  return (await within(READ_TIMEOUT_MS, getCountFromServer(compile(query)))).data().count;
+}
