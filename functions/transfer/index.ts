@@ -1,1 +1,1 @@
-export {};
+export { confirmDataTransfer } from './confirmDataTransfer';
