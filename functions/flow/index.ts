@@ -1,1 +1,4 @@
-export {};
+export { issueParts } from './issueParts';
+export { receiveParts, withdrawSlip } from './settleSlip';
+export { submitInspection } from './submitInspection';
+export { submitProcessReport } from './submitProcessReport';
