@@ -1,0 +1,3 @@
+export { JobDrawing } from './JobDrawing';
+export { NestThumbnail } from './NestThumbnail';
+export { PartDrawingFrame } from './PartDrawingFrame';
