@@ -1,4 +1,5 @@
-import { setTimeout as delay } from 'node:timers/promises';
+import { once } from 'node:events';
+import { get } from 'node:http';
 import firebase from '../firebase.json';
 import config from '../torchside.config.json';
 import { InputError } from './csv/InputError';
@@ -8,6 +9,20 @@ const LOCAL_HOST = '127.0.0.1';
 const PATIENCE_MS = 15_000;
 
 const { env } = process;
+
+/** Left to itself, the Admin SDK would go on retrying for minutes. */
+async function succeedsInTime(attempt: Promise<unknown>) {
+  let timer: NodeJS.Timeout | undefined;
+  const succeeded = await new Promise<boolean>(resolve => {
+    timer = setTimeout(resolve, PATIENCE_MS, false);
+    attempt.then(
+      () => resolve(true),
+      () => resolve(false),
+    );
+  });
+  clearTimeout(timer);
+  return succeeded;
+}
 
 function chooseProject(onEmulators: boolean) {
   const named = env.GOOGLE_CLOUD_PROJECT;
@@ -31,27 +46,24 @@ async function reachEmulators(host: string) {
   // Without it the Admin SDK probes a cloud metadata address.
   env.METADATA_SERVER_DETECTION = 'none';
 
-  // The Admin SDK would go on retrying for minutes.
   for (const address of [env.FIRESTORE_EMULATOR_HOST, env.FIREBASE_AUTH_EMULATOR_HOST]) {
-    await fetch(`http://${address}/`, { signal: AbortSignal.timeout(PATIENCE_MS) }).catch(() => {
+    const request = get(`http://${address}/`, response => response.resume());
+    if (!(await succeedsInTime(once(request, 'response')))) {
       throw new InputError(
         `No emulator answers at ${address}. Start "npm run dev" or "firebase emulators:start" first.`,
       );
-    });
+    }
   }
 }
 
 async function reachCloud() {
   const { checkCredentials } = await import('@functions/store/accounts');
-  const problem = await Promise.race([
-    checkCredentials().catch(
-      () =>
-        `Could not sign in to ${env.GOOGLE_CLOUD_PROJECT} as its administrator. ` +
-        'Check the network, and run "gcloud auth application-default login" or set GOOGLE_APPLICATION_CREDENTIALS.',
-    ),
-    delay(PATIENCE_MS, 'Google does not answer. Check the network.', { ref: false }),
-  ]);
-  if (problem) throw new InputError(problem);
+  if (!(await succeedsInTime(checkCredentials()))) {
+    throw new InputError(
+      `Could not sign in to ${env.GOOGLE_CLOUD_PROJECT} as its administrator. Check the network, ` +
+        'and run "gcloud auth application-default login" or set GOOGLE_APPLICATION_CREDENTIALS.',
+    );
+  }
 }
 
 /** Points the Admin SDK, which must not be loaded yet, at the shop's project. */

@@ -28,8 +28,9 @@ export function spellingsInUse<Spelling>(
   spellings: readonly Spelling[],
   cells: string[],
   fits: (cell: string, spelling: Spelling) => boolean,
-): Spelling[] {
+) {
   const readable = cells.filter(cell => spellings.some(spelling => fits(cell, spelling)));
   const fitAll = spellings.filter(spelling => readable.every(cell => fits(cell, spelling)));
-  return fitAll.length > 0 ? fitAll : [...spellings];
+  const isMixed = fitAll.length === 0;
+  return { spellings: isMixed ? spellings : fitAll, isMixed };
 }

@@ -61,14 +61,19 @@ function timeOf({ half, hour, minute, second = '0', amPm = half }: Record<string
   return hours * HOUR + Number(minute) * MINUTE + Number(second) * 1000;
 }
 
-const notADate = (cell: string) =>
-  new InputError(`${quoted(cell)} is not a date. Write it as 2027-01-31.`);
+function notADate(cell: string) {
+  // Spreadsheets count their days from 1900 or from 1904, and a CSV file does not say which.
+  const isDayCount = /^\d{5}([.,]\d+)?$/.test(cell);
+  const advice = isDayCount ? 'Format the column as dates.' : 'Write it as 2027-01-31.';
+  return new InputError(`${quoted(cell)} is not a date. ${advice}`);
+}
 
 export const wallTime = (headers: string[]): Column<WallTime> => ({
   headers,
   reader: ({ cells }) => {
     const dates = [...new Set(cells.map(cell => takeApart(cell).date))];
-    const orders = spellingsInUse(ORDERS, dates, (date, order) => dayOf(date, order) !== null);
+    const fits = (date: string, order: Order) => dayOf(date, order) !== null;
+    const { spellings: orders } = spellingsInUse(ORDERS, dates, fits);
     const readings = new Map(
       dates.map(date => [date, [...new Set(orders.flatMap(order => dayOf(date, order) ?? []))]]),
     );

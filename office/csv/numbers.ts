@@ -27,12 +27,8 @@ const LONGEST_NUMBER = 50;
 function takeApart(cell: string) {
   const written = cell.length > LONGEST_NUMBER ? '' : cell.normalize('NFKC');
   const [digits = ''] = /[.,]?\d([\d., '’]*\d)?\.?(e[+-]?\d+)?/i.exec(written) ?? [];
-  const around = written.replace(digits, '');
-  return {
-    digits,
-    sign: /[-−–]|\(.*\)/.test(around) ? -1 : 1,
-    unit: around.replace(/[-−–+() ]/g, ''),
-  };
+  const around = written.replace(/\((.*\d.*)\)|[−–]/, '-$1').replace(digits, '');
+  return { digits, sign: around.includes('-') ? -1 : 1, unit: around.replace(/[-+]/, '').trim() };
 }
 
 function valueOf(digits: string, mark: DecimalMark): number | null {
@@ -43,28 +39,20 @@ function valueOf(digits: string, mark: DecimalMark): number | null {
 }
 
 function digitsReader({ cells, separator }: ColumnInFile, decimals = Infinity) {
-  const allDigits = cells.map(cell => takeApart(cell).digits);
-  const marks = spellingsInUse(
-    DECIMAL_MARKS,
-    allDigits,
-    (digits, mark) => valueOf(digits, mark) !== null,
-  );
+  const column = cells.map(cell => takeApart(cell).digits);
+  const fits = (digits: string, mark: DecimalMark) => valueOf(digits, mark) !== null;
+  const { spellings: marks, isMixed } = spellingsInUse(DECIMAL_MARKS, column, fits);
+  const usualMark = isMixed ? undefined : USUAL_MARK[separator];
+  const takesThreeDecimals = decimals >= 3;
 
   return (digits: string) => {
     const values = [...new Set(marks.flatMap(mark => valueOf(digits, mark) ?? []))];
-    if (values.length < 2) return values.at(0);
+    if (values.length < 2) return values.at(0) ?? null;
 
     // `1.234` or `1,234`, and no neighbour tells. It stands only where two hints agree: the file's
     // separator, and whether the column takes three decimals at all.
-    const usual = USUAL_MARK[separator];
-    const takesThreeDecimals = decimals >= 3;
-    if (
-      usual &&
-      marks.length > 1 &&
-      digits.includes(usual) === takesThreeDecimals &&
-      allDigits.every(other => !other || valueOf(other, usual) !== null)
-    ) {
-      return valueOf(digits, usual) ?? undefined;
+    if (usualMark && digits.includes(usualMark) === takesThreeDecimals) {
+      return valueOf(digits, usualMark);
     }
     throw new InputError(
       `${digits} could be ${values.join(' or ')}. ` +
@@ -104,7 +92,7 @@ export const decimal = (headers: string[], rules: NumberRules = {}): Column<numb
       const { digits, sign, unit } = takeApart(cell);
       const factor = unit ? factorOf(unit, units) : headerFactor;
       const value = readDigits(digits);
-      if (value === undefined || !factor) {
+      if (value === null || !factor) {
         const inUnits = rules.units ? ` in ${Object.keys(units)[0]}` : '';
         throw new InputError(`${quoted(cell)} is not a number${inUnits}.`);
       }
