@@ -1,11 +1,15 @@
 import type { Day } from '../shop/time';
+import type { RollUpCollections } from './rollUps';
 
 /** What only `buildReport` reads. Money is whole minor units of the company's currency. */
-export interface ReportCollections {
+export interface ReportCollections extends RollUpCollections {
   rates: Rate;
   budgets: Budget;
   moneyEntries: MoneyEntry;
   requiredParts: RequiredPart;
+  /** The weight of a project's required parts, in mg. Its id is the project's. */
+  requiredWeights: { id: string; weight: number };
+  finishedAway: FinishedAway;
 }
 
 /** Its id is the project's. */
@@ -40,6 +44,12 @@ export interface RequiredPart {
   qty: number;
   /** Of one piece, in kg. */
   netWeight: number;
+}
+
+/** A part's pieces that have left the stores again, by station. Its id is the part's. */
+export interface FinishedAway {
+  id: string;
+  byStation: Record<string, number>;
 }
 
 export const REPORT_TYPES = [
