@@ -54,15 +54,18 @@ export const whyNotWithdraw = (slip: TransferSlip, user: User) =>
     ? whySettled(slip)
     : new Refusal('notYourSlip', { slipNo: slip.slipNo, name: slip.issuedByName });
 
+export const whyNotAccept = ({ partNo, qty }: SlipLine, acceptedQty: number) =>
+  acceptedQty > qty ? new Refusal('tooManyToAccept', { partNo, qty }) : null;
+
 function acceptedLines({ slipNo, lines }: TransferSlip, receipt: Receipt): SlipLine[] {
   const accepted = new Map(receipt.lines.map(line => [line.partId, line.acceptedQty]));
   return lines.map(line => {
-    const { partId, partNo, qty } = line;
-    const acceptedQty = accepted.get(partId);
+    const acceptedQty = accepted.get(line.partId);
     if (acceptedQty === undefined || accepted.size > lines.length) {
       throw new Refusal('slipLinesDiffer', { slipNo });
     }
-    if (acceptedQty > qty) throw new Refusal('tooManyToAccept', { partNo, qty });
+    const obstacle = whyNotAccept(line, acceptedQty);
+    if (obstacle) throw obstacle;
     return { ...line, acceptedQty };
   });
 }

@@ -1,7 +1,7 @@
 import { Refusal } from '../refusal';
 import type { Findings } from './calls';
 import type { PartTotal, StepTotal } from './records';
-import { withScrapped } from './stock';
+import { balancesWith, heldAt } from './stock';
 
 /** Far more than can reach one part between a reply and the update that shows it. */
 const WORK_IDS_KEPT = 20;
@@ -27,40 +27,62 @@ function withStep(total: PartTotal, workId: string, changed: StepTotal): PartTot
   return { ...total, steps: [...byStep.values()], latestWorkIds };
 }
 
-export function withReport(
-  total: PartTotal,
-  { id, step, qty }: { id: string; step: string; qty: number },
-): PartTotal {
+interface Report {
+  step: string;
+  qty: number;
+}
+
+export function whyNotReport(total: PartTotal, { step, qty }: Report) {
   const left = leftToReport(total, step);
-  if (qty > left) throw new Refusal('tooManyForStep', { partNo: total.partNo, step, left });
-  const before = stepTotal(total, step);
-  return withStep(total, id, { ...before, reportedQty: before.reportedQty + qty });
+  return qty > left ? new Refusal('tooManyForStep', { partNo: total.partNo, step, left }) : null;
+}
+
+export function withReport(total: PartTotal, report: Report & { id: string }): PartTotal {
+  const obstacle = whyNotReport(total, report);
+  if (obstacle) throw obstacle;
+  const before = stepTotal(total, report.step);
+  return withStep(total, report.id, { ...before, reportedQty: before.reportedQty + report.qty });
 }
 
 export const asksScrapStation = (total: PartTotal, scrapQty: number) =>
   scrapQty > 0 && total.balances.length > 1;
 
 /** The station that an inspection's scrap leaves: the one named, or the only one with the part. */
-export function scrapStationOf(total: PartTotal, { scrapQty, scrapStationId }: Findings) {
-  if (scrapQty === 0) return null;
-  if (!scrapStationId && asksScrapStation(total, scrapQty)) {
-    throw new Refusal('scrapStationNeeded', { partNo: total.partNo });
+export const scrapStationOf = (total: PartTotal, { scrapQty, scrapStationId }: Findings) =>
+  scrapQty === 0 ? null : (scrapStationId ?? total.balances.at(0)?.stationId ?? null);
+
+export function whyNotInspect(total: PartTotal, findings: Findings) {
+  const { partNo } = total;
+  const { step, passQty, reworkQty, scrapQty, scrapStationId, note } = findings;
+  const inspected = passQty + reworkQty + scrapQty;
+  const left = leftToInspect(total, step);
+  if (inspected === 0) return new Refusal('nothingInspected');
+  if (inspected > left) return new Refusal('tooManyToInspect', { partNo, step, left });
+
+  if (asksScrapStation(total, scrapQty) && !scrapStationId) {
+    return new Refusal('scrapStationNeeded', { partNo });
   }
-  return scrapStationId ?? total.balances.at(0)?.stationId ?? null;
+  const held = heldAt(total, scrapStationOf(total, findings));
+  if (scrapQty > held) return new Refusal('tooManyToScrap', { partNo, left: held });
+  return scrapQty > 0 && !note?.trim() ? new Refusal('inspectionScrapNeedsNote') : null;
 }
 
 export function withInspection(total: PartTotal, findings: Findings & { id: string }): PartTotal {
-  const { id, step, passQty, reworkQty, scrapQty, note } = findings;
-  const inspected = passQty + reworkQty + scrapQty;
-  const left = leftToInspect(total, step);
-  if (inspected === 0) throw new Refusal('nothingInspected');
-  if (inspected > left) throw new Refusal('tooManyToInspect', { partNo: total.partNo, step, left });
-  if (scrapQty > 0 && !note) throw new Refusal('inspectionScrapNeedsNote');
+  const obstacle = whyNotInspect(total, findings);
+  if (obstacle) throw obstacle;
 
+  const { id, step, passQty, scrapQty } = findings;
   const before = stepTotal(total, step);
-  return withStep(withScrapped(total, scrapStationOf(total, findings), scrapQty), id, {
+  const inspected = withStep(total, id, {
     ...before,
     passQty: before.passQty + passQty,
     scrapQty: before.scrapQty + scrapQty,
   });
+  const stationId = scrapStationOf(total, findings);
+  if (!stationId) return inspected;
+  return {
+    ...inspected,
+    balances: balancesWith(total, stationId, -scrapQty),
+    scrappedQty: total.scrappedQty + scrapQty,
+  };
 }

@@ -28,7 +28,7 @@ export const uncutTotal = (part: Part): PartTotal => ({
 export const heldAt = ({ balances }: PartTotal, stationId: string | null) =>
   balances.find(balance => balance.stationId === stationId)?.qty ?? 0;
 
-function balancesWith(total: PartTotal, stationId: string, change: number) {
+export function balancesWith(total: PartTotal, stationId: string, change: number) {
   const qty = heldAt(total, stationId) + change;
   const others = total.balances.filter(balance => balance.stationId !== stationId);
   return qty === 0 ? others : [...others, { stationId, qty }];
@@ -48,9 +48,12 @@ export function withCut(total: PartTotal, stationId: string, qty: number): PartT
   return { ...total, goodQty, balances: balancesWith(total, stationId, qty) };
 }
 
+export const whyNotIssue = (partNo: string, held: number, qty: number) =>
+  qty > held ? new Refusal('tooManyToIssue', { partNo, left: held }) : null;
+
 export function withIssued(total: PartTotal, stationId: string, qty: number): PartTotal {
-  const left = heldAt(total, stationId);
-  if (qty > left) throw new Refusal('tooManyToIssue', { partNo: total.partNo, left });
+  const obstacle = whyNotIssue(total.partNo, heldAt(total, stationId), qty);
+  if (obstacle) throw obstacle;
   return withArrived(total, stationId, -qty);
 }
 
@@ -60,14 +63,3 @@ export const withArrived = (total: PartTotal, stationId: string, qty: number): P
   balances: balancesWith(total, stationId, qty),
   inTransitQty: total.inTransitQty - qty,
 });
-
-export function withScrapped(total: PartTotal, stationId: string | null, qty: number): PartTotal {
-  const left = heldAt(total, stationId);
-  if (qty > left) throw new Refusal('tooManyToScrap', { partNo: total.partNo, left });
-  if (!stationId) return total;
-  return {
-    ...total,
-    balances: balancesWith(total, stationId, -qty),
-    scrappedQty: total.scrappedQty + qty,
-  };
-}

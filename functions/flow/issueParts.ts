@@ -2,6 +2,7 @@ import type { TransferSlip } from '@core/flow/records';
 import { issuesFrom, slipNoFor } from '@core/flow/rules';
 import { nameOf, withIssued } from '@core/flow/stock';
 import { Refusal } from '@core/refusal';
+import { rollUpStock } from '../reports/rollUp';
 import { commitOnce, type Handler } from '../shared';
 import { loadTotals, saveTotals } from './stock';
 
@@ -43,6 +44,7 @@ export const issueParts: Handler<'issueParts'> = (input, context) =>
       receivedByName: null,
       settledAt: null,
     };
+    await rollUpStock(tx, { changes, at: slip.issuedAt });
     saveTotals(tx, changes, slip.issuedAt);
     tx.put('counters', { id: COUNTER, last: serial });
     tx.put('transferSlips', slip);

@@ -2,6 +2,7 @@ import type { TransferSlip } from '@core/flow/records';
 import { signSlip, whyNotWithdraw } from '@core/flow/rules';
 import { withArrived } from '@core/flow/stock';
 import type { Instant } from '@core/shop/time';
+import { rollUpStock } from '../reports/rollUp';
 import { commitOnce, type Handler } from '../shared';
 import type { Commit } from '../store';
 import { loadTotals, saveTotals } from './stock';
@@ -16,6 +17,7 @@ async function settle(tx: Commit, slip: TransferSlip, now: Instant) {
     return { before, after: withArrived(delivered, slip.fromStationId, qty - accepted) };
   });
 
+  await rollUpStock(tx, { changes, at: now, slip });
   saveTotals(tx, changes, now);
   tx.put('transferSlips', { ...slip, settledAt: now });
   return { id: slip.id, slipNo: slip.slipNo, status: slip.status };

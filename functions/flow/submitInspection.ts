@@ -1,5 +1,6 @@
 import { scrapStationOf, withInspection } from '@core/flow/steps';
 import { nameOf } from '@core/flow/stock';
+import { rollUpStock } from '../reports/rollUp';
 import { commitOnce, type Handler } from '../shared';
 import { loadTotals, saveTotals } from './stock';
 
@@ -8,8 +9,12 @@ export const submitInspection: Handler<'submitInspection'> = (input, context) =>
     const { caller, clock } = context;
     const { id, step, passQty, reworkQty, scrapQty, note } = input;
     const [before] = await loadTotals(tx, [input]);
+    const changes = [{ before, after: withInspection(before, input) }];
     const now = clock();
-    saveTotals(tx, [{ before, after: withInspection(before, input) }], now);
+    const inspectedAt = Math.min(input.inspectedAt, now);
+
+    if (scrapQty > 0) await rollUpStock(tx, { changes, at: inspectedAt });
+    saveTotals(tx, changes, now);
     tx.put('inspections', {
       id,
       ...nameOf(before),
@@ -23,7 +28,7 @@ export const submitInspection: Handler<'submitInspection'> = (input, context) =>
       photoKey: null,
       inspectorId: caller.id,
       inspectorName: caller.name,
-      inspectedAt: Math.min(input.inspectedAt, now),
+      inspectedAt,
     });
     return { id };
   });

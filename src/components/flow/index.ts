@@ -1,0 +1,1 @@
+export { describeFlowWork } from './words';
