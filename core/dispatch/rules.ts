@@ -25,14 +25,27 @@ export function sameName(one: string, other: string): boolean {
   return folded(one) === folded(other);
 }
 
-/** Why a machine cannot take a job, or null if it can. What waiting won't cure comes first. */
-export function machineObstacle(job: NestingJob, machine: Machine, now: Instant) {
+function mismatch(job: NestingJob, machine: Machine) {
   if (machine.workshopId !== job.assignedWorkshopId) return 'machineElsewhere';
   if (machine.type !== job.machineType) return 'wrongMachineType';
-  if (job.control && machine.control && !sameName(job.control, machine.control)) {
-    return 'wrongControl';
-  }
-  return isOnline(machine, now) ? null : 'machineOffline';
+  const otherControl = job.control && machine.control && !sameName(job.control, machine.control);
+  return otherControl ? 'wrongControl' : null;
+}
+
+/** Whether the machine could cut the job, online or not. */
+export const suits = (job: NestingJob, machine: Machine) => mismatch(job, machine) === null;
+
+/** Why a machine cannot take a job now, or null if it can. What waiting won't cure comes first. */
+export const machineObstacle = (job: NestingJob, machine: Machine, now: Instant) =>
+  mismatch(job, machine) ?? (isOnline(machine, now) ? null : 'machineOffline');
+
+/**
+ * The machine to preselect: the operator's default, or the only one that suits. A machine is never
+ * picked because the usual one is offline, since the plate lies on the usual one's table.
+ */
+export function obviousMachine(job: NestingJob, machines: Machine[], defaultId: string | null) {
+  const suited = machines.filter(machine => suits(job, machine));
+  return suited.length === 1 ? suited[0] : suited.find(({ id }) => id === defaultId);
 }
 
 /** Why a job can go to no machine at all, or null if it can be sent. */

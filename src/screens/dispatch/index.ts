@@ -1,1 +1,1 @@
-export {};
+export { DispatchScreen } from './DispatchScreen';

@@ -1,0 +1,7 @@
+export { HeldFiles } from './HeldFiles';
+export { HoldNotice, useHold } from './Hold';
+export { MachineCard } from './MachineCard';
+export { MachineList } from './MachineList';
+export { Outcome } from './Outcome';
+export { Steps } from './Steps';
+export { useConfirmResend } from './useConfirmResend';
