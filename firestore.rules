@@ -32,7 +32,7 @@ service cloud.firestore {
     match /{collection}/{id} {
       allow read: if everyone() && collection in [
         'company', 'workshops', 'stations', 'projects', 'employees', 'parts',
-        'stock', 'partTotals', 'stepTotals', 'transferSlips',
+        'stock', 'partTotals', 'transferSlips',
         'dataTransfers', 'cutReports', 'processReports', 'inspections'
       ];
     }

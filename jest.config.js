@@ -1,6 +1,6 @@
 const aliases = require('./aliases');
 
-const esmOnly = ['flatbush', 'flatqueue', 'polylabel', 'tinyqueue', 'uuid'];
+const esmOnly = ['flatbush', 'flatqueue', 'iconv-lite', 'polylabel', 'tinyqueue', 'uuid'];
 
 const underNode = name => ({
   displayName: name,

@@ -28,7 +28,6 @@ export interface Collections extends ReportCollections {
   cutReports: CutReport;
   stock: flow.Stock;
   partTotals: flow.PartTotal;
-  stepTotals: flow.StepTotal;
   transferSlips: flow.TransferSlip;
   processReports: flow.ProcessReport;
   inspections: flow.Inspection;

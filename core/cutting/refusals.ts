@@ -1,1 +1,15 @@
-export const cuttingRefusals = {} as const;
+export const cuttingRefusals = {
+  confirmBeforeReporting: 'Confirm the data transfer before reporting the cut.',
+  nothingReported: 'Enter at least one piece, good or scrap.',
+  notOnJob: 'The report holds a part that is not on this job.',
+  overPlan: '{{partNo}}: {{entered}} entered, but only {{remaining}} of {{planned}} remain.',
+  scrapNeedsReason: '{{partNo}}: scrap needs a reason.',
+  otherScrapNeedsNote: '{{partNo}}: say what the other reason is.',
+  endsBeforeStart: 'The cut cannot end before it starts.',
+  cutTooLong: 'One report covers at most {{hours}} hours. Check the days.',
+  cutNeedsMachine: 'Choose the machine that cut this plate.',
+  alreadyReversed: '{{name}} has already reversed this report.',
+  closeNeedsReason: 'Closing needs a reason, since {{uncut}} of the pieces are uncut.',
+  closeWaitsForDispatch: 'The program is being sent. Close the job once that has ended.',
+  closeUnconfirmed: '{{machine}} may still hold {{fileName}}. Confirm that before closing.',
+} as const;

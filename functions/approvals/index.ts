@@ -1,1 +1,2 @@
-export {};
+export { decideApproval } from './decideApproval';
+export { listApprovers, submitRequest } from './submitRequest';

@@ -1,1 +1,3 @@
-export {};
+export { closeJob } from './closeJob';
+export { reverseCutReport } from './reverseCutReport';
+export { submitCutReport } from './submitCutReport';
