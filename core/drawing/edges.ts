@@ -83,3 +83,15 @@ export function nearestShare(from: Vertex, to: Point, point: Point): number {
 
 export const distanceToEdge = (from: Vertex, to: Point, point: Point) =>
   distance(point, pointAlong(from, to, nearestShare(from, to, point)));
+
+/** Whether a ray going right from the point crosses the edge an odd number of times. */
+export function crossesRay(from: Vertex, to: Point, point: Point): boolean {
+  // A point on the chord, such as a circle's centre, counts as a hair to its right and above it.
+  const side = sideOf(from, to, point) || from.y - to.y || to.x - from.x;
+  const rises = to.y > point.y;
+  const crossesChord = from.y > point.y !== rises && side > 0 === rises;
+  if (side * from.bulge >= 0) return crossesChord;
+  const arc = arcOf(from, to);
+  const isUnderArc = distance(arc, point) < arc.radius;
+  return crossesChord !== isUnderArc;
+}

@@ -1,7 +1,7 @@
 import { boxAround, stretchBox } from './boxes';
 import {
   arcOf,
-  distance,
+  crossesRay,
   distanceToEdge,
   edgeLength,
   forEachEdge,
@@ -67,15 +67,7 @@ export function flatten(path: Path, tolerance: number): Point[] {
 /** Whether the point is inside a closed path. */
 export function encloses(path: Path, point: Point): boolean {
   let inside = false;
-  forEachEdge(path, (from, to) => {
-    // A point on a chord, such as a circle's centre, counts as a hair to its right and above it.
-    const side = sideOf(from, to, point) || from.y - to.y || to.x - from.x;
-    const rises = to.y > point.y;
-    if (from.y > point.y !== rises && side > 0 === rises) inside = !inside;
-    if (side * from.bulge >= 0) return;
-    const arc = arcOf(from, to);
-    if (distance(arc, point) < arc.radius) inside = !inside;
-  });
+  forEachEdge(path, (from, to) => (inside = inside !== crossesRay(from, to, point)));
   return inside;
 }
 

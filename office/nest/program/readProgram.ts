@@ -1,0 +1,99 @@
+import { pathLength } from '@core/drawing/paths';
+import { decodeText, InputError } from '../../csv';
+import { boundsOf, isClosed, type Contour } from '../geometry/contours';
+import type { Nest, Units } from '../nest';
+import { openLineWarnings } from '../openLines';
+import { findPieces } from '../pieces';
+import { Control } from './control';
+import { DIALECTS, likelyDialect, type DialectName } from './dialects';
+import { Flow } from './flow';
+import { outlinesOf } from './outlines';
+import { partNameIn, readRemarks, type Remarks } from './remarks';
+import { Undrawable } from './Undrawable';
+
+/** In mm. An open line that is longer is more than a lead-in. */
+const LONGEST_LEAD = 30;
+
+export interface ProgramOptions {
+  dialect?: DialectName;
+  /** M codes, in place of the dialect's own. */
+  torch?: { on: number; off: number };
+  /** Holds until the program states its unit. */
+  units?: Units;
+}
+
+export interface ProgramNest extends Nest {
+  remarks: Remarks;
+  compensatesKerf: boolean;
+  /** The outlines and holes that are each made by one cut. */
+  wholeLoops: Contour[];
+}
+
+function run(text: string, control: Control): string[] {
+  const flow = new Flow(text);
+  const allComments = new Set<string>();
+  try {
+    for (const { words, comments } of flow.blocks()) {
+      for (const comment of comments) {
+        allComments.add(comment);
+        control.head.partName = partNameIn(comment) ?? control.head.partName;
+      }
+      control.obey(words);
+      if (control.hasEnded) break;
+    }
+    if (control.head.isCutting && !control.hasEnded) {
+      throw new InputError('the program stops in the middle of a cut, so the file is cut short.');
+    }
+    control.head.switchOff();
+  } catch (problem) {
+    if (problem instanceof InputError) problem.message = `Line ${flow.line}: ${problem.message}`;
+    throw problem;
+  }
+  return [...allComments];
+}
+
+function nothingCut(text: string, { dialect, torch }: ProgramOptions): InputError {
+  const codes = torch ? `M${torch.on}/M${torch.off}` : `the ${dialect ?? 'iso'} dialect`;
+  const likely = likelyDialect(text);
+  const problem = `The program cuts nothing with the torch codes of ${codes}.`;
+  // With a dialect at hand that can check it, the program is not let through unchecked.
+  return likely && likely !== (dialect ?? 'iso')
+    ? new InputError(`${problem} It looks like --dialect ${likely}.`)
+    : new Undrawable(`${problem} Name its own with --dialect or --torch.`);
+}
+
+export function readProgram(bytes: Uint8Array, options: ProgramOptions): ProgramNest {
+  const { torch, units } = options;
+  const control = new Control({
+    ...DIALECTS[options.dialect ?? 'iso'],
+    ...(torch && { torchOn: [torch.on], torchOff: [torch.off] }),
+    ...(units && { units }),
+  });
+  const text = decodeText(bytes);
+  const comments = run(text, control);
+  const { torch: cuts, marker: marks } = control.head.paths;
+  if (cuts.length + marks.length === 0) throw nothingCut(text, options);
+
+  const { whole, all } = outlinesOf(cuts);
+  const { pieces, strays: open, warnings } = findPieces(all);
+  const strays = open.filter(stray => pathLength(stray) > LONGEST_LEAD);
+  if (cuts.length === 0) warnings.push('The program only marks, and cuts nothing.');
+  if (all.filter(isClosed).length > whole.length) {
+    warnings.push(
+      'Some outlines were closed across tabs or shared cuts. Check the count of pieces.',
+    );
+  }
+  return {
+    pieces,
+    plates: [],
+    marks,
+    bends: [],
+    strays,
+    cuts,
+    bounds: boundsOf(cuts.length > 0 ? cuts : marks),
+    warnings: [...openLineWarnings(strays), ...warnings],
+    remarks: readRemarks(comments, control.mmPerUnit),
+    compensatesKerf: control.compensatesKerf,
+    wholeLoops: whole,
+  };
+}
