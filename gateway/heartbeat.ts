@@ -1,3 +1,4 @@
+import { clearTimeout, setTimeout } from 'node:timers';
 import type { Logger } from 'pino';
 import type { Api } from '@api/client';
 import type { LinkCheck } from '@core/dispatch/calls';
