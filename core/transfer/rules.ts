@@ -7,11 +7,12 @@ import { hasRole, operatesIn } from '../shop/access';
 import type { User } from '../shop/records';
 import { transferCalls } from './calls';
 import { isGradeOf } from './grade';
-import { markKey, sameMark } from './marks';
-import type { ConfirmedPlate, DataTransfer, PlateWarning } from './records';
+import { markKey, sameMark, type MarkName } from './marks';
+import type { ConfirmedPlate, DataTransfer, LabelClaims, PlateWarning } from './records';
 import { offNominal, withinTolerance } from './thickness';
 
-type Entry = ParsedInput<'confirmDataTransfer'>;
+/** A data transfer as a form sends it. */
+export type Entry = ParsedInput<'confirmDataTransfer'>;
 
 /** Finds the unfinished jobs that a plate is on. */
 export const unfinishedWithPlate = (plateId: string): Condition<'nestingJobs'>[] => [
@@ -19,23 +20,27 @@ export const unfinishedWithPlate = (plateId: string): Condition<'nestingJobs'>[]
   ['status', 'in', OPEN_STATUSES],
 ];
 
-/** `otherJobNo` is another unfinished job that the plate is on. */
-export function plateWarnings(
-  { plateId, actualThickness, label }: Pick<Entry, 'plateId' | 'actualThickness' | 'label'>,
-  { nominalThickness: nominal, plateMaterial: material }: NestingJob,
-  otherJobNo: string | null,
-): PlateWarning[] {
+export function labelWarnings({ grade, thickness }: LabelClaims, job: NestingJob): PlateWarning[] {
+  const { nominalThickness: nominal, plateMaterial: material } = job;
   const warnings: PlateWarning[] = [];
-  if (!withinTolerance(actualThickness, nominal)) {
-    warnings.push({ kind: 'thicknessOff', measured: actualThickness, nominal });
-  }
-  if (label?.grade && !isGradeOf(label.grade, material)) {
-    warnings.push({ kind: 'labelGradeDiffers', grade: label.grade, material });
+  if (grade && !isGradeOf(grade, material)) {
+    warnings.push({ kind: 'labelGradeDiffers', grade, material });
   }
   // A label states the thickness that was ordered, so it gets no tolerance.
-  if (label?.thickness && offNominal(label.thickness, nominal) !== 0) {
-    warnings.push({ kind: 'labelThicknessDiffers', thickness: label.thickness, nominal });
+  if (thickness && offNominal(thickness, nominal) !== 0) {
+    warnings.push({ kind: 'labelThicknessDiffers', thickness, nominal });
   }
+  return warnings;
+}
+
+/** `otherJobNo` is another unfinished job that the plate is on. */
+export function plateWarnings(entry: Entry, job: NestingJob, otherJobNo: string | null) {
+  const { plateId, actualThickness: measured, label } = entry;
+  const warnings: PlateWarning[] = [];
+  if (!withinTolerance(measured, job.nominalThickness)) {
+    warnings.push({ kind: 'thicknessOff', measured, nominal: job.nominalThickness });
+  }
+  if (label) warnings.push(...labelWarnings(label, job));
   if (otherJobNo) warnings.push({ kind: 'plateInUse', plateId, jobNo: otherJobNo });
   return warnings;
 }
@@ -47,10 +52,15 @@ export function correctionObstacle(job: NestingJob, user: User) {
   return job.reportIds.length > 0 ? 'supervisorCorrects' : null;
 }
 
-type Marks = Pick<ConfirmedPlate, 'plateId' | 'heatNo'>;
+type Marks = Record<MarkName, string>;
 
-export const samePlate = (one: Marks, other: Marks) =>
+const samePlate = (one: Marks, other: Marks) =>
   sameMark(one.plateId, other.plateId) && sameMark(one.heatNo, other.heatNo);
+
+export const changesNothing = (entry: Marks & { actualThickness: number }, plate: ConfirmedPlate) =>
+  entry.plateId === plate.plateId &&
+  entry.heatNo === plate.heatNo &&
+  entry.actualThickness === plate.actualThickness;
 
 /**
  * What an entry turns out to be, now that it has arrived. `corrected` is the record that it set out

@@ -1,3 +1,4 @@
 export { AsRead } from './AsRead';
 export { CODE_INPUT } from './CodeField';
+export { ScanButton } from './ScanButton';
 export { useScanner } from './useScanner';

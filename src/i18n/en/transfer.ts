@@ -14,7 +14,7 @@ export const transfer = {
     thicknessOutOfRange: 'Type a thickness above 0 and up to {{thickest}} mm.',
   },
   gauge: {
-    allowed: 'Allowed: {{least}} to {{most}}',
+    tolerance: 'Tolerance ±{{tolerance}}',
     within: 'Within tolerance',
     over: '{{by}} over nominal',
     under: '{{by}} under nominal',
@@ -53,16 +53,20 @@ export const transfer = {
   },
   correction: {
     title: 'Correct data transfer',
-    standing: 'Confirmed by {{name}}, {{time}}. That entry stays in the history.',
+    standing: 'Confirmed by {{name}}, {{time}}',
     reason: 'Reason for the correction',
     save: 'Save correction',
     unchanged: 'Nothing has changed. Change what was wrong, or go back.',
-    madeMeanwhile: '{{name}} has just confirmed this job',
-    theirs: '{{plate}}. If yours is the plate on the table, correct their entry.',
+    conflict: 'Another plate is confirmed',
     keepTheirs: 'Keep theirs',
     correctTheirs: 'Correct their entry',
   },
-  jobClosed: 'This job was closed with no plate confirmed.',
+  obstacles: {
+    notAllowed: 'An operator of this workshop confirms the plate.',
+    supervisorCorrects:
+      'A cut has been reported. If this entry is wrong, ask a supervisor to correct it.',
+    jobClosed: 'This job was closed with no plate confirmed.',
+  },
   heat: 'Heat {{heatNo}}',
   plate: 'Plate {{plateId}}',
   history: {
@@ -87,12 +91,15 @@ export const transfer = {
   },
   find: {
     button: 'Scan',
-    title: 'Scan a job, plate or slip',
-    field: 'Job number, plate ID or slip number',
+    anything: {
+      title: 'Scan a job, plate or slip',
+      field: 'Job number, plate ID or slip number',
+      none: 'No job, plate or slip that you can see has this code:',
+    },
+    slip: { title: 'Scan a slip', field: 'Slip number', none: 'No slip has this code:' },
     severalJobs: 'Which job?',
     notFound: 'Nothing found',
-    notInWorkshop: 'No job or plate of this workshop has this code, and no slip does.',
-    notSaved: 'Nothing saved on this phone has this code. Try again when the network returns.',
+    notSaved: 'The server cannot be reached, and nothing saved on this phone has this code:',
     again: 'Scan again',
   },
 };

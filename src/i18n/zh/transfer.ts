@@ -16,7 +16,7 @@ export const transfer: typeof english = {
     thicknessOutOfRange: '厚度应大于 0，且不超过 {{thickest}} mm。',
   },
   gauge: {
-    allowed: '允许范围：{{least}} 至 {{most}}',
+    tolerance: '公差 ±{{tolerance}}',
     within: '在公差范围内',
     over: '比公称厚度厚 {{by}}',
     under: '比公称厚度薄 {{by}}',
@@ -54,16 +54,19 @@ export const transfer: typeof english = {
   },
   correction: {
     title: '更正信息移植',
-    standing: '{{name}} 于 {{time}} 确认。原记录会保留在历史中。',
+    standing: '{{name}} 于 {{time}} 确认',
     reason: '更正原因',
     save: '保存更正',
     unchanged: '内容没有变化。请修改有误的内容，或返回。',
-    madeMeanwhile: '{{name}} 刚刚确认了此任务',
-    theirs: '{{plate}}。如果切割台上是您填写的钢板，请更正对方的记录。',
+    conflict: '已确认了其他钢板',
     keepTheirs: '保留对方记录',
     correctTheirs: '更正对方记录',
   },
-  jobClosed: '此任务已关闭，未确认过钢板。',
+  obstacles: {
+    notAllowed: '钢板须由本车间的切割工确认。',
+    supervisorCorrects: '此任务已有切割报工。如记录有误，请联系主管更正。',
+    jobClosed: '此任务已关闭，未确认过钢板。',
+  },
   heat: '炉号 {{heatNo}}',
   plate: '钢板 {{plateId}}',
   history: {
@@ -88,12 +91,15 @@ export const transfer: typeof english = {
   },
   find: {
     button: '扫码',
-    title: '扫描任务、钢板或流转单',
-    field: '任务号、钢板号或流转单号',
+    anything: {
+      title: '扫描任务、钢板或流转单',
+      field: '任务号、钢板号或流转单号',
+      none: '您可查看的任务、钢板和流转单中没有此编号：',
+    },
+    slip: { title: '扫描流转单', field: '流转单号', none: '没有此编号的流转单：' },
     severalJobs: '打开哪个任务？',
     notFound: '未找到',
-    notInWorkshop: '本车间的任务和钢板中没有此编号，也没有对应的流转单。',
-    notSaved: '本机保存的数据中没有此编号，请在网络恢复后重试。',
+    notSaved: '无法连接服务器，本机保存的数据中也没有此编号：',
     again: '重新扫描',
   },
 };

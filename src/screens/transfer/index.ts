@@ -1,1 +1,1 @@
-export {};
+export { DataTransferScreen } from './DataTransferScreen';
