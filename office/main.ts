@@ -1,12 +1,15 @@
 import { Command } from 'commander';
 import { Refusal } from '@core/refusal';
 import { InputError } from './csv/InputError';
+import { importJobCommand, inspectCommand } from './jobs/commands';
 import { LOCAL_PROJECT, reachProject } from './project';
 import { importCommand, passwordLinkCommand } from './tables/commands';
 
 const office = new Command('office')
   .description("Sets up a shop in Torchside and feeds it, with the administrator's credentials.")
   .option('--emulator [project]', `use this computer's emulators (default: ${LOCAL_PROJECT})`)
+  .addCommand(importJobCommand)
+  .addCommand(inspectCommand)
   .addCommand(importCommand)
   .addCommand(passwordLinkCommand)
   .hook('preAction', async (root, command) => {

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { get } from 'node:http';
+import { setTimeout as delay } from 'node:timers/promises';
 import firebase from '../firebase.json';
 import config from '../torchside.config.json';
 import { InputError } from './csv/InputError';
@@ -12,16 +13,11 @@ const { env } = process;
 
 /** Left to itself, the Admin SDK would go on retrying for minutes. */
 async function succeedsInTime(attempt: Promise<unknown>) {
-  let timer: NodeJS.Timeout | undefined;
-  const succeeded = await new Promise<boolean>(resolve => {
-    timer = setTimeout(resolve, PATIENCE_MS, false);
-    attempt.then(
-      () => resolve(true),
-      () => resolve(false),
-    );
-  });
-  clearTimeout(timer);
-  return succeeded;
+  const done = new AbortController();
+  const timeUp = delay(PATIENCE_MS, false, { signal: done.signal });
+  return Promise.race([attempt.then(() => true), timeUp])
+    .catch(() => false)
+    .finally(() => done.abort());
 }
 
 function chooseProject(onEmulators: boolean) {

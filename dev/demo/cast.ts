@@ -40,4 +40,5 @@ export const LABELS = [
   },
   { title: 'Web address', text: 'https://mill.example/certificates/88213' },
   { title: 'Job number', text: 'N-0412' },
+  { title: 'Slip for welding', text: 'TS-0026' },
 ];

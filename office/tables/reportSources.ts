@@ -1,5 +1,6 @@
 import { LIMITS } from '@core/fields';
 import type { MoneyEntry } from '@core/reports/records';
+import { saveMoneyEntries, saveRequiredParts } from '@functions/reports/sources';
 import { day, decimal, oneOf, optional, readTable, text, wholeNumber } from '../csv';
 import { needCompany } from './company';
 import type { Importer } from './kinds';
@@ -34,7 +35,7 @@ export const importRequiredParts: Importer = async bytes => {
       netWeight: row.netWeight,
     }),
   });
-  return save();
+  return save({ write: saveRequiredParts });
 };
 
 export const importBudgets: Importer = async bytes => {
@@ -81,5 +82,5 @@ export const importMoneyEntries: Importer = async bytes => {
       amount: row.amount,
     }),
   });
-  return save();
+  return save({ write: saveMoneyEntries });
 };
