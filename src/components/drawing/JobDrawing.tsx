@@ -1,11 +1,17 @@
-import { StyleSheet, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
 import type { JobView } from '@/hooks';
-import { NestThumbnail } from './NestThumbnail';
+import { useJobArtwork } from '@/hooks/useArtwork';
+import { DrawingFrame } from './DrawingFrame';
 
-export const JobDrawing = ({ view }: { view: JobView }) => (
-  <View style={styles.frame}>
-    <NestThumbnail job={view.job} />
-  </View>
-);
-
-const styles = StyleSheet.create({ frame: { height: 212 } });
+export function JobDrawing({ view: { job, lines } }: { view: JobView }) {
+  const navigation = useNavigation();
+  return (
+    <DrawingFrame
+      key={job.id}
+      name={job.jobNo}
+      from={useJobArtwork(job)}
+      lines={lines}
+      onOpen={line => navigation.navigate('Drawing', { jobId: job.id, partId: line?.part.id })}
+    />
+  );
+}

@@ -1,8 +1,20 @@
-import { StyleSheet, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
 import type { Part } from '@core/jobs/records';
-import { colors } from '@/constants';
+import { usePartArtwork } from '@/hooks/useArtwork';
+import { DrawingFrame } from './DrawingFrame';
 
-export const PartDrawingFrame = ({ part }: { part: Part }) =>
-  part.drawingKey === null ? null : <View style={styles.frame} />;
-
-const styles = StyleSheet.create({ frame: { height: 212, backgroundColor: colors.canvas } });
+/** Shows nothing for a part that is known only from a list. */
+export function PartDrawingFrame({ part }: { part: Part }) {
+  const navigation = useNavigation();
+  const artwork = usePartArtwork(part);
+  if (part.drawingKey === null) return null;
+  return (
+    <DrawingFrame
+      key={part.id}
+      name={part.partNo}
+      from={artwork}
+      lines={[{ part }]}
+      onOpen={() => navigation.navigate('PartDrawing', { partId: part.id })}
+    />
+  );
+}

@@ -1,3 +1,4 @@
+export { FullViewer } from './FullViewer';
 export { JobDrawing } from './JobDrawing';
 export { NestThumbnail } from './NestThumbnail';
 export { PartDrawingFrame } from './PartDrawingFrame';

@@ -1,1 +1,45 @@
-export const drawing = {};
+export const drawing = {
+  title: 'Drawing',
+  of: 'Drawing of {{name}}',
+  open: 'Open the drawing',
+  tools: { fit: 'Fit', turn: 'Turn', layers: 'Layers', cutPath: 'Cut path', measure: 'Measure' },
+  place: '{{at}} of {{all}}',
+  previous: { piece: 'Previous piece', cut: 'Previous cut' },
+  next: { piece: 'Next piece', cut: 'Next cut' },
+  cutSoFar: '{{cutQty}} cut',
+  notLocated: 'place on the plate not known',
+  unnumbered: {
+    title: 'No part number',
+    text: 'The nest does not say which part this shape is. Ask the office.',
+  },
+  find: {
+    title: 'Find a part',
+    partNo: 'Part number',
+    none: 'No such part on this plate',
+    hint: 'Try a few characters of its number.',
+  },
+  layers: {
+    labels: 'Labels',
+    marks: 'Marking',
+    bends: 'Bend lines',
+    noLines: 'This drawing has no marking or bend lines.',
+  },
+  cutLength: 'Cut length',
+  pierces: 'Pierces',
+  cutOrder: 'Cut order',
+  measure: {
+    first: 'Tap a corner, a centre or an edge.',
+    second: 'From {{from}}. Tap the other end.',
+    done: 'From {{from}} to {{to}}',
+    undo: 'Take back the last point',
+    distance: 'Distance',
+    alongX: 'Along X',
+    alongY: 'Along Y',
+  },
+  snaps: { corner: 'a corner', centre: 'a centre', edge: 'an edge', free: 'a free point' },
+  trouble: {
+    title: 'Could not show the drawing',
+    damaged: 'It is damaged, or needs a newer Torchside. Retry fetches it again.',
+    missing: 'The server does not have it. If a retry fails, tell the office.',
+  },
+};

@@ -1,1 +1,2 @@
-export {};
+export { DrawingScreen } from './DrawingScreen';
+export { PartDrawingScreen } from './PartDrawingScreen';

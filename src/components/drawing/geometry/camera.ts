@@ -22,6 +22,7 @@ export interface Frame extends Size {
 /** All that limits a camera. */
 export interface Range {
   bounds: Box;
+  frame: Frame;
   fitted: Camera;
   /** The least `mmPerPoint`. */
   nearest: number;
@@ -49,7 +50,7 @@ export const centredOn = (box: Box, frame: Frame, mmPerPoint: number): Camera =>
 
 export function rangeOf(bounds: Box, frame: Frame, margin: number): Range {
   const fitted = cameraOn(bounds, frame, margin);
-  return { bounds, fitted, nearest: Math.min(NEAREST, fitted.mmPerPoint / LEAST_ZOOM) };
+  return { bounds, frame, fitted, nearest: Math.min(NEAREST, fitted.mmPerPoint / LEAST_ZOOM) };
 }
 
 export function isFitted(camera: Camera, { fitted }: Range): boolean {
@@ -64,6 +65,19 @@ export function placeAt(point: Point, camera: Camera, frame: Size): Point {
     x: camera.x + (point.x - frame.width / 2) * camera.mmPerPoint,
     y: camera.y + (point.y - frame.height / 2) * camera.mmPerPoint,
   };
+}
+
+/** What a camera shows in the uncovered part of a frame. */
+export function viewOf(camera: Camera, frame: Size & Partial<Frame>): Box {
+  const { width, height, top = 0, bottom = 0 } = frame;
+  const first = placeAt({ x: 0, y: top }, camera, frame);
+  const last = placeAt({ x: width, y: height - bottom }, camera, frame);
+  return { minX: first.x, minY: first.y, maxX: last.x, maxY: last.y };
+}
+
+/** Shows a piece with enough of its neighbours to find it on the real plate. */
+export function cameraNear(box: Box, { frame, nearest }: Range): Camera {
+  return centredOn(box, frame, Math.max(nearest, cameraOn(box, frame, 0).mmPerPoint * 2.4));
 }
 
 /** A value that is out of range already may stay there: a card that opens must not jolt the view. */

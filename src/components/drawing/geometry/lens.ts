@@ -1,6 +1,6 @@
 import { boxAround } from '@core/drawing/boxes';
 import type { Box, Point } from '@core/drawing/types';
-import { placeAt, type Camera, type Size } from './camera';
+import { viewOf, type Camera, type Size } from './camera';
 
 /** One still view of the plate: what a canvas of this size shows of it, and where. */
 export interface Lens extends Size {
@@ -31,13 +31,12 @@ export const flipBox = (box: Box, turned: boolean) =>
 export function lensOf(camera: Camera, size: Size, turned: boolean): Lens {
   const { width, height } = size;
   const { mmPerPoint } = camera;
-  const corners = cornersOf({ minX: 0, minY: 0, maxX: width, maxY: height });
   return {
     width,
     height,
     mmPerPoint,
     turned,
-    seen: boxAround(corners.map(corner => flip(placeAt(corner, camera, size), turned))),
+    seen: flipBox(viewOf(camera, { width, height }), turned),
     project(onPlate) {
       const { x, y } = flip(onPlate, turned);
       return {
@@ -47,3 +46,6 @@ export function lensOf(camera: Camera, size: Size, turned: boolean): Lens {
     },
   };
 }
+
+export const isInView = ({ x, y }: Point, { seen }: Lens) =>
+  x >= seen.minX && x <= seen.maxX && y >= seen.minY && y <= seen.maxY;

@@ -35,8 +35,8 @@ function within<Placed extends Placement>(
 }
 
 /** The pieces that may reach into an area. */
-export const piecesNear = (area: Box, drawing: Drawing): Piece[] =>
-  within(area, drawing, drawing.pieces, piece => drawing.shapes[piece.shape].outline);
+export const piecesNear = (area: Box, drawing: Drawing, pieces = drawing.pieces): Piece[] =>
+  within(area, drawing, pieces, piece => drawing.shapes[piece.shape].outline);
 
 export const strokesNear = (area: Box, drawing: Drawing, strokes: Stroke[]): Stroke[] =>
   within(area, drawing, strokes, stroke => drawing.paths[stroke.path]);

@@ -4,7 +4,7 @@ import type { Size } from '../geometry/camera';
 
 /** A view's size, and its `onLayout`. A right guess saves waiting a frame for the layout. */
 export function useSize(guess: Size = { width: 0, height: 0 }) {
-  const [size, setSize] = useState(guess);
+  const [size, setSize] = useState({ width: guess.width, height: guess.height });
 
   function onLayout({ nativeEvent }: LayoutChangeEvent) {
     const { width, height } = nativeEvent.layout;

@@ -1,0 +1,44 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Artwork } from '@/hooks/useArtwork';
+import type { Frame } from './geometry/camera';
+import type { Lens } from './geometry/lens';
+import { Scene } from './layers/Scene';
+import { PictureSheet } from './stage/PictureSheet';
+import { Stage } from './stage/Stage';
+import type { Viewer } from './useViewer';
+
+interface Props extends Frame {
+  artwork: Artwork;
+  viewer: Viewer;
+  /** The job's or the part's number. */
+  name: string;
+  inPage: boolean;
+  onDamaged(): void;
+}
+
+/** A nest, a part or a picture on the stage. */
+export function ArtworkView({ artwork, viewer, name, onDamaged, ...frame }: Props) {
+  const { t } = useTranslation();
+  const { focus, layers, turned } = viewer;
+  const { bounds, picture } = artwork;
+  const paint = useCallback(
+    (lens: Lens) => <Scene drawing={artwork} lens={lens} focus={focus} layers={layers} />,
+    [artwork, focus, layers],
+  );
+  return (
+    <Stage
+      // Turning the plate or the phone starts again from the whole drawing.
+      key={`${turned} ${frame.width}`}
+      {...frame}
+      {...viewer.stageProps}
+      bounds={bounds}
+      label={t('drawing.of', { name })}
+      paint={picture ? undefined : paint}
+    >
+      {picture && (
+        <PictureSheet picture={picture} bounds={bounds} turned={turned} onDamaged={onDamaged} />
+      )}
+    </Stage>
+  );
+}
