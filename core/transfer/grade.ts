@@ -4,7 +4,7 @@ export const LONGEST_GRADE = 60;
 
 /** The standard that defines a grade, which labels often print beside it. */
 const STANDARD =
-  /\b(?:(?:DIN |BS )?EN|GB\/T|GB|JIS G)\s?\d{3,5}(?:[-.:]\d+)*\b|\b(?:ASTM|ASME|AISI)\b/g;
+  /\b(?:(?:DIN |BS )?EN|GB\/T|GB|JIS G)[ -]?\d{3,5}(?:[-.:]\d+)*\b|\b(?:ASTM|ASME|AISI)\b/g;
 const THE_WORD_GRADE = /GR(?:ADE)?\b\.?|GR(?=\d)/g;
 
 /** A plate that is certified to several grades names them with slashes. */

@@ -1,6 +1,7 @@
 import type { NestingJob } from '@core/jobs/records';
 import { advance } from '@core/jobs/rules';
 import { Refusal } from '@core/refusal';
+import { plain } from '@core/search';
 import { operatesIn } from '@core/shop/access';
 import type { ConfirmedPlate, DataTransfer } from '@core/transfer/records';
 import {
@@ -22,7 +23,8 @@ async function otherJobWithPlate(from: Reader, plateId: string, job: NestingJob)
 
 /** A part is traced to its heat through its cut report, so a wrong heat must not stay there. */
 function restampReports(tx: Commit, job: NestingJob, { plateId, heatNo }: ConfirmedPlate) {
-  for (const reportId of job.reportIds) tx.update('cutReports', reportId, { plateId, heatNo });
+  const stamp = { plateId, heatNo, heatKey: plain(heatNo) };
+  for (const reportId of job.reportIds) tx.update('cutReports', reportId, stamp);
 }
 
 export const confirmDataTransfer: Handler<'confirmDataTransfer'> = (input, context) =>

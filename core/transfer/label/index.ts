@@ -74,8 +74,13 @@ function labelOf(asNamed: Field[]): PlateLabel | null {
 /** Drops what a reader adds: the symbology's identifier, and Code 39's stars. */
 const contentOf = (text: string) => text.replace(/^\][A-Za-z]\d/, '').replace(/^\*(.+)\*$/, '$1');
 
-const isProse = (text: string) =>
-  /\p{Cc}/u.test(text) || (/ /.test(text) && /\p{L}{4}/u.test(text));
+/** Not an address, a sentence, or a row of values with no names. */
+function isOneMark(text: string): boolean {
+  if (/\p{Cc}|\.[a-z]{2,}(?:\/|$)/iu.test(text)) return false;
+  const words = text.split(' ');
+  const longWords = words.filter(word => word.length > 3);
+  return words.length === 1 || (longWords.length === 1 && /\d/.test(longWords[0]));
+}
 
 interface Origin {
   /** What a code is taken for when it holds one mark and no name. */
@@ -98,7 +103,7 @@ export function readLabel(code: string, origin: Origin = {}): PlateLabel | null 
   const bare = whole === null ? null : { ...NO_LABEL, [field]: whole };
   // Someone who types `PLATE 12` means all of it.
   if (typed) return named?.plateId && named.heatNo ? named : (bare ?? named);
-  return named ?? (isProse(text) ? null : bare);
+  return named ?? (isOneMark(text) ? bare : null);
 }
 
 /** Whether a label was read from the plate with this id, as far as can be told. */
