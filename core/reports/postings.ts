@@ -1,9 +1,9 @@
 import type { CutReport } from '../cutting/records';
 import type { JobPlan, Part } from '../jobs/records';
 import type { Day } from '../shop/time';
+import { micrometres, milligrams, sumBy } from './amounts';
 import type { MoneyEntry } from './records';
 import type { Posting } from './rollUps';
-import { micrometres, milligrams, sumBy } from './units';
 
 export interface CountedCut {
   report: CutReport;
@@ -48,7 +48,7 @@ export function cutPostings(cut: CountedCut): Posting[] {
 
   const scrap = lines.map<Posting>(line => ({
     kind: 'scrapRollUps',
-    subject: { workshopId, reason: line.scrapReason ?? '' },
+    subject: { workshopId, reason: line.scrapReason },
     day,
     sums: { scrapQty: line.scrapQty, scrapWeight: milligrams(line.part.netWeight, line.scrapQty) },
   }));

@@ -1,4 +1,5 @@
 import type { Day } from '../shop/time';
+import { monthOf } from './range';
 
 /**
  * What each kind of roll-up is kept for, and what it adds up. Every amount is a whole number
@@ -14,7 +15,7 @@ interface Kinds {
     amount: 'jobsCut' | 'doneQty' | 'scrapQty' | 'cutLength';
   };
   scrapRollUps: {
-    subject: { workshopId: string; reason: string };
+    subject: { workshopId: string; reason: string | null };
     amount: 'scrapQty' | 'scrapWeight';
   };
   projectRollUps: {
@@ -55,7 +56,6 @@ export type Posting = {
   [Kind in RollUpKind]: { kind: Kind; subject: Subject<Kind>; day: Day; sums: Sums<Kind> };
 }[RollUpKind];
 
-export const monthOf = (day: Day) => day.slice(0, 7);
 export const monthPeriod = (day: Day) => `month ${monthOf(day)}`;
 export const yearPeriod = (day: Day) => `year ${day.slice(0, 4)}`;
 

@@ -4,7 +4,7 @@ import type { Station } from '../shop/records';
 import type { Day } from '../shop/time';
 import type { FinishedAway } from './records';
 import type { Posting } from './rollUps';
-import { milligrams } from './units';
+import { milligrams } from './amounts';
 
 const isStore = (station: Station) => station.kind === 'store';
 

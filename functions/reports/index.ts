@@ -1,1 +1,2 @@
-export {};
+export { buildReport } from './buildReport';
+export { myPerformance } from './myPerformance';

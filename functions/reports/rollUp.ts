@@ -4,9 +4,9 @@ import { gather, reversed, type Posting } from '@core/reports/rollUps';
 import { followFinished, stockPostings, type StockChange } from '@core/reports/stockPostings';
 import { shopDay, type Instant } from '@core/shop/time';
 import { loadCompany } from '../shared';
-import type { Commit } from '../store';
+import { store, type Commit } from '../store';
 
-/** Adds to the roll-ups without reading them, so that two commits never wait on each other's reads. */
+/** Adds to the roll-ups without reading them, so that commits that share one do not collide. */
 export function post(tx: Commit, postings: Posting[]): void {
   for (const { kind, rollUp } of gather(postings)) {
     const { sums, ...fixed } = rollUp;
@@ -23,7 +23,7 @@ export function rollUpCut(tx: Commit, cut: CountedCut, sign: 1 | -1): void {
 /** Marks the pieces that a slip brings to a store for the first time. */
 async function withFinished(tx: Commit, slip: TransferSlip, changes: StockChange[]) {
   const [[from, to], followed] = await Promise.all([
-    tx.needAll('stations', [slip.fromStationId, slip.toStationId]),
+    store.needAll('stations', [slip.fromStationId, slip.toStationId]),
     tx.getAll(
       'finishedAway',
       slip.lines.map(line => line.partId),
@@ -45,12 +45,12 @@ interface StockMove {
   slip?: TransferSlip;
 }
 
-/** Reads and then writes, so it goes between a commit's own reads and its writes. */
+/** With a slip it reads and then writes, so it goes between a commit's own reads and writes. */
 export async function rollUpStock(tx: Commit, { changes, at, slip }: StockMove): Promise<void> {
   const balances = changes.flatMap(({ before, after }) => [...before.balances, ...after.balances]);
   const [company, stations] = await Promise.all([
-    loadCompany(tx),
-    tx.needAll('stations', [...new Set(balances.map(balance => balance.stationId))]),
+    loadCompany(store),
+    store.needAll('stations', [...new Set(balances.map(balance => balance.stationId))]),
   ]);
   const day = shopDay(at, company);
   const moved = slip ? await withFinished(tx, slip, changes) : changes;

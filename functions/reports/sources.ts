@@ -2,7 +2,7 @@ import type { Collection, Collections } from '@core/collections';
 import { moneyPostings } from '@core/reports/postings';
 import type { MoneyEntry, RequiredPart } from '@core/reports/records';
 import { reversed } from '@core/reports/rollUps';
-import { milligrams, sumBy } from '@core/reports/units';
+import { milligrams, sumBy } from '@core/reports/amounts';
 import { commit, type Commit } from '../store';
 import { post } from './rollUp';
 

@@ -1,1 +1,3 @@
-export {};
+export { PerformanceScreen } from './PerformanceScreen';
+export { ReportScreen } from './ReportScreen';
+export { ReportsScreen } from './ReportsScreen';

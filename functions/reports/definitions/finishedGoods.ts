@@ -1,0 +1,71 @@
+import { figures } from '@core/reports/figures';
+import { toDate } from '@core/reports/range';
+import type { ReportRow } from '@core/reports/results';
+import type { Station } from '@core/shop/records';
+import { store } from '../../store';
+import { byName, type Definition, type Question } from '../definition';
+import { readRange, total, type Entry } from '../entries';
+import { readPage } from '../page';
+import { perProject, projectRow, readProjects } from '../projects';
+
+type Moves = Entry<'storeRollUps'>[];
+
+const figuresOf = (inRange: Moves, untilEnd: Moves) =>
+  figures({
+    piecesReceived: total(inRange, 'finishedQty'),
+    weightReceived: total(inRange, 'finishedWeight'),
+    piecesOnHand: total(untilEnd, 'heldQty'),
+    weightOnHand: total(untilEnd, 'heldWeight'),
+  });
+
+const hasGoods = (row: ReportRow) => row.figures.some(figure => figure.value !== 0);
+
+async function partsInStores(stores: Station[], projectId: string, { after }: Question) {
+  const names = Object.fromEntries(stores.map(({ id, name }) => [id, name]));
+  const { records, next } = await readPage(
+    {
+      from: 'stock',
+      where: [
+        ['projectId', '==', projectId],
+        ['held', '==', true],
+      ],
+      order: ['partNo', 'id'],
+      keep: stock => stock.stationId in names,
+    },
+    after,
+  );
+  const rows = records.map<ReportRow>(({ id, partNo, revision, stationId, qty }) => ({
+    tab: 'part',
+    id,
+    name: revision ? `${partNo} (${revision})` : partNo,
+    details: [names[stationId]],
+    figures: figures({ pieces: qty }),
+  }));
+  return { rows, next };
+}
+
+export const finishedGoods: Definition = async question => {
+  const { range, filters } = question;
+  const [projects, inRange, untilEnd] = await Promise.all([
+    readProjects(filters),
+    readRange('storeRollUps', range, filters),
+    readRange('storeRollUps', toDate(range), filters),
+  ]);
+  const summary = figuresOf(inRange, untilEnd);
+
+  if (!filters.projectId) {
+    const [inRangeOf, untilEndOf] = [inRange, untilEnd].map(perProject);
+    const rows = projects.map(project =>
+      projectRow(project, figuresOf(inRangeOf(project), untilEndOf(project))),
+    );
+    return { summary, rows: rows.filter(hasGoods) };
+  }
+
+  const stores = await store.list({ from: 'stations', where: [['kind', '==', 'store']] });
+  const storeRows = stores.sort(byName).map<ReportRow>(({ id, name }) => {
+    const there = (moves: Moves) => moves.filter(({ subject }) => subject.stationId === id);
+    return { tab: 'store', id, name, figures: figuresOf(there(inRange), there(untilEnd)) };
+  });
+  const parts = await partsInStores(stores, filters.projectId, question);
+  return { summary, rows: [...storeRows.filter(hasGoods), ...parts.rows], next: parts.next };
+};

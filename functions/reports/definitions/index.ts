@@ -1,0 +1,9 @@
+export { budget } from './budget';
+export { cost } from './cost';
+export { financial } from './financial';
+export { finishedGoods } from './finishedGoods';
+export { material } from './material';
+export { output } from './output';
+export { production } from './production';
+export { progress } from './progress';
+export { workforce } from './workforce';
