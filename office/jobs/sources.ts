@@ -42,6 +42,7 @@ interface Context {
   /** How far, in mm, a cut may lie from the edge that it makes. */
   slack: number;
   program?: ProgramNest;
+  linesDivide?: boolean;
 }
 
 /** A drawing that would fit its plate in either unit is told by its program or its plate outline. */
@@ -69,11 +70,20 @@ function readInItsUnit(bytes: Uint8Array, context: Context): Nest {
   return inInches;
 }
 
+/** Lines across an outline divide it only where the program cuts just that many pieces. */
+function readAsCut(bytes: Uint8Array, context: Context): Nest {
+  const whole = readInItsUnit(bytes, context);
+  const piecesCut = context.program?.pieces.length ?? 0;
+  if (whole.strays.length === 0 || whole.pieces.length >= piecesCut) return whole;
+  const divided = readInItsUnit(bytes, { ...context, linesDivide: true });
+  return divided.pieces.length === piecesCut ? divided : whole;
+}
+
 /** The nest of a DXF file, held against its plate and its program. */
 export function readDrawnNest(bytes: Uint8Array, context: Context): Nest {
   const { plate, slack, program } = context;
   if (!isCadFile(bytes)) throw new InputError('This is not a DXF, PNG or JPEG file.');
-  const drawn = readInItsUnit(bytes, context);
+  const drawn = readAsCut(bytes, context);
   checkFit(drawn, plate, slack);
   for (const size of drawn.plates.map(sizeOf)) {
     if (!sameSize(size, plate))

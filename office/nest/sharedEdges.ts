@@ -1,7 +1,7 @@
 import { grownBy } from '@core/drawing/boxes';
 import { edgeBounds, EdgeIndex, edgesOf, LOOSE, type Contour } from './geometry/contours';
 import { join } from './geometry/join';
-import { meetings, splitAtMeetings } from './geometry/meetings';
+import { meetings, splitEdges } from './geometry/meetings';
 
 /** Closes open contours with the edges that they run up against, as in common-line cutting. */
 export function closeOnSharedEdges(loops: Contour[], open: Contour[]): Contour[] {
@@ -16,6 +16,6 @@ export function closeOnSharedEdges(loops: Contour[], open: Contour[]): Contour[]
   }
   return [
     ...loops.filter(loop => !touched.has(loop)),
-    ...join(splitAtMeetings([...touched, ...open], LOOSE), LOOSE),
+    ...join(splitEdges([...touched, ...open], meetings, LOOSE), LOOSE),
   ];
 }

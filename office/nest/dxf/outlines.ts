@@ -3,7 +3,6 @@ import { encloses } from '@core/drawing/paths';
 import type { Point } from '@core/drawing/types';
 import {
   EdgeIndex,
-  edgesOf,
   endsOf,
   isClosed,
   isOpen,
@@ -12,12 +11,16 @@ import {
   type Contour,
 } from '../geometry/contours';
 import { join } from '../geometry/join';
+import { overlaps, splitEdges } from '../geometry/meetings';
 import { closeOnSharedEdges } from '../sharedEdges';
 
-/** Joins a drawing's loose lines and arcs into outlines. What closes nothing stays open. */
-export function joinOutlines(drawn: Contour[]): Contour[] {
-  const drawnWhole = new Set(drawn.filter(isClosed));
-  const contours = [...drawnWhole, ...join(edgesOf(drawn.filter(isOpen)), TIGHT)];
+/**
+ * Joins a drawing's loose lines and arcs into outlines. What closes nothing stays open, and so does
+ * a line across an outline unless `linesDivide`: it is more often a bend than a cut.
+ */
+export function joinOutlines(drawn: Contour[], linesDivide = false): Contour[] {
+  const loose = splitEdges(drawn.filter(isOpen), overlaps, TIGHT);
+  const contours = [...drawn.filter(isClosed), ...join(loose, TIGHT)];
   if (contours.every(isClosed)) return contours;
 
   const index = new EdgeIndex(contours);
@@ -33,9 +36,9 @@ export function joinOutlines(drawn: Contour[]): Contour[] {
   function sharesAnEdge(stroke: Contour): boolean {
     const [atStart, atEnd] = endsOf(stroke).map(end => restsOn(stroke, end));
     if (atStart.length === 0 || atEnd.length === 0) return false;
-    // A line across an outline that was drawn in one piece is a bend or a note, and divides nothing.
+    if (linesDivide) return true;
     const inner = pointAlong(stroke.vertices[0], stroke.vertices[1], 0.5);
-    return ![...atStart, ...atEnd].some(host => drawnWhole.has(host) && encloses(host, inner));
+    return ![...atStart, ...atEnd].some(host => host.closed && encloses(host, inner));
   }
 
   const open = contours.filter(isOpen);

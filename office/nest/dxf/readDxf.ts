@@ -23,7 +23,15 @@ const MM_PER_STATED_UNIT: Record<number, number | undefined> = {
 };
 const MOST_PLATES = 100;
 
-export interface DxfNest extends Nest {
+interface DxfOptions {
+  /** In place of the unit that the file states. */
+  units?: Units;
+  plate?: PlateSize;
+  /** Whether a line across an outline is a cut that two pieces share. */
+  linesDivide?: boolean;
+}
+
+interface DxfNest extends Nest {
   /** Undefined when neither the file nor the user named a unit, and millimetres were assumed. */
   mmPerUnit: number | undefined;
 }
@@ -48,15 +56,16 @@ function platesBySize(contours: Contour[], plate?: PlateSize): Contour[] {
   });
 }
 
-function partFromPlate(sketch: Sketch, size?: PlateSize) {
+function setPlatesAside(sketch: Sketch, { plate, linesDivide }: DxfOptions) {
   const byLayer = platesByLayer(sketch);
-  if (byLayer.length > 0) return { plates: byLayer, contours: joinOutlines(sketch.cut) };
-  const contours = joinOutlines([...sketch.cut, ...sketch.plate]);
-  const bySize = new Set(platesBySize(contours, size));
+  if (byLayer.length > 0)
+    return { plates: byLayer, contours: joinOutlines(sketch.cut, linesDivide) };
+  const contours = joinOutlines([...sketch.cut, ...sketch.plate], linesDivide);
+  const bySize = new Set(platesBySize(contours, plate));
   return { plates: [...bySize], contours: contours.filter(contour => !bySize.has(contour)) };
 }
 
-export function readDxf(bytes: Uint8Array, options: { units?: Units; plate?: PlateSize }): DxfNest {
+export function readDxf(bytes: Uint8Array, options: DxfOptions): DxfNest {
   const file = parseDxf(bytes);
   const stated = MM_PER_STATED_UNIT[file.header.insUnits ?? 0];
   const mmPerUnit = options.units ? MM_PER_UNIT[options.units] : stated;
@@ -69,7 +78,7 @@ export function readDxf(bytes: Uint8Array, options: { units?: Units; plate?: Pla
     );
   }
 
-  const { plates, contours } = partFromPlate(sketch, options.plate);
+  const { plates, contours } = setPlatesAside(sketch, options);
   const { pieces, strays, warnings } = findPieces(contours, sketch.labels);
   if (!mmPerUnit) warnings.push('The drawing states no unit, and was read in millimetres.');
   return {

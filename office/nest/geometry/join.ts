@@ -7,6 +7,7 @@ import { connect, type Joint, type Way } from './network';
 type Face = Way[];
 
 const startOf = (way: Way) => vertexAt(way.from, way.bulge);
+const pathOf = (face: Face) => ({ vertices: face.map(startOf), closed: true });
 const lengthOf = (way: Way) => edgeLength(startOf(way), way.to);
 
 /** Headings are taken a little way out, since a lead-in leaves along the very edge that it joins. */
@@ -62,6 +63,25 @@ function commonLineJoints(joints: Joint[]): Set<Joint> {
   return reached;
 }
 
+/** The enclosed faces, without the scrap between parts that touch. */
+function partFaces(faceOf: Map<Way, Face>, commonLine: Set<Joint>): Face[] {
+  const beyond = (way: Way) => faceOf.get(way.back)!;
+  const faces = [...new Set(faceOf.values())];
+  const scrap = new Set(faces.filter(face => signedArea(pathOf(face)) < 0));
+  const isShared = (way: Way) => way.line.copies > 1 || commonLine.has(way.from);
+  const sharing = new Set(faces.filter(face => face.some(isShared)));
+  // From the outside in, a line that is drawn once leads from scrap to metal and back to scrap.
+  const crossed = new Set<Face>();
+  for (const gap of scrap) {
+    for (const metal of gap.map(beyond)) {
+      if (crossed.has(metal)) continue;
+      crossed.add(metal);
+      for (const next of metal.map(beyond)) if (!sharing.has(next)) scrap.add(next);
+    }
+  }
+  return faces.filter(face => !scrap.has(face));
+}
+
 /** Of two parts that share a cut, the later one's name is on the cut that frees it. */
 function nameOf(face: Face): string | undefined {
   const lines = face.map(way => way.line);
@@ -77,22 +97,12 @@ export function join(edges: Edge[], reach: number): Contour[] {
 
   let faceOf = walkFaces(joints);
   const loose = new Set([...faceOf.keys()].filter(way => faceOf.get(way) === faceOf.get(way.back)));
-  const contours = chain(loose);
+  const chains = chain(loose);
   if (loose.size > 0) {
     for (const joint of joints) joint.ways = joint.ways.filter(way => !loose.has(way));
     faceOf = walkFaces(joints);
   }
 
-  const enclosed = new Map<Face | undefined, Contour>();
-  for (const face of new Set(faceOf.values())) {
-    const loop = { vertices: face.map(startOf), closed: true };
-    if (signedArea(loop) >= 0) enclosed.set(face, { ...loop, name: nameOf(face) });
-  }
-
-  const commonLine = commonLineJoints(joints);
-  const showsMetal = (way: Way) =>
-    commonLine.has(way.from) || way.line.copies > 1 || !enclosed.has(faceOf.get(way.back));
-  // What is left out is the scrap between parts that touch.
-  for (const [face, loop] of enclosed) if (face?.some(showsMetal)) contours.push(loop);
-  return contours;
+  const faces = partFaces(faceOf, commonLineJoints(joints));
+  return [...chains, ...faces.map(face => ({ ...pathOf(face), name: nameOf(face) }))];
 }

@@ -4,6 +4,7 @@ import {
   distance,
   distanceToEdge,
   nearestShare,
+  pointAlong,
   sideOf,
   type Arc,
 } from '@core/drawing/edges';
@@ -12,11 +13,9 @@ import { edgeBounds, EdgeIndex, edgesOf, vertexAt, type Contour, type Edge } fro
 import { partOfBulge } from './curves';
 
 const ON_EDGE = 1e-6;
+const SHORTEST_OVERLAP = 0.5;
 
-const along = (a: Point, b: Point, share: number): Point => ({
-  x: a.x + (b.x - a.x) * share,
-  y: a.y + (b.y - a.y) * share,
-});
+const along = (a: Point, b: Point, share: number) => pointAlong(vertexAt(a), b, share);
 
 function lineWithCircle(a: Point, b: Point, circle: Arc): Point[] {
   const length = distance(a, b);
@@ -64,13 +63,23 @@ function splitAt({ from, to, contour }: Edge, points: Point[], reach: number): E
   });
 }
 
-/** The contours' edges, split so that they meet only at their ends. */
-export function splitAtMeetings(contours: Contour[], reach: number): Edge[] {
+/** Where another edge that runs along this one ends. */
+export function overlaps(edge: Edge, { from, to }: Edge, reach: number): Point[] {
+  const inset = Math.min(0.5, SHORTEST_OVERLAP / distance(from, to));
+  return [from, to].filter(
+    end =>
+      passes(edge, end, reach) &&
+      passes(edge, pointAlong(from, to, end === from ? inset : 1 - inset), reach),
+  );
+}
+
+/** The contours' edges, each split at the points where it meets or overlaps the others. */
+export function splitEdges(contours: Contour[], pointsOf: typeof meetings, reach: number): Edge[] {
   const index = new EdgeIndex(contours);
   return edgesOf(contours).flatMap(edge => {
     const points: Point[] = [];
     for (const other of index.overlapping(grownBy(edgeBounds(edge), reach))) {
-      if (other.from !== edge.from) points.push(...meetings(edge, other, reach));
+      if (other.from !== edge.from) points.push(...pointsOf(edge, other, reach));
     }
     return splitAt(edge, points, reach);
   });

@@ -41,6 +41,7 @@ function run(text: string, control: Control): string[] {
       control.obey(words);
       if (control.hasEnded) break;
     }
+    control.hasEnded ||= text.trimEnd().endsWith('%');
     if (control.head.isCutting && !control.hasEnded) {
       throw new InputError('the program stops in the middle of a cut, so the file is cut short.');
     }
@@ -77,6 +78,7 @@ export function readProgram(bytes: Uint8Array, options: ProgramOptions): Program
   const { whole, all } = outlinesOf(cuts);
   const { pieces, strays: open, warnings } = findPieces(all);
   const strays = open.filter(stray => pathLength(stray) > LONGEST_LEAD);
+  if (!control.hasEnded) warnings.push('The program has no M2 or M30. Is the file whole?');
   if (cuts.length === 0) warnings.push('The program only marks, and cuts nothing.');
   if (all.filter(isClosed).length > whole.length) {
     warnings.push(
