@@ -1,0 +1,20 @@
+import { defineConfig } from '@playwright/test';
+import { APP_PORT, HOST } from './dev/emulatorEnv';
+import { findChromium } from './dev/prerequisites';
+
+// `npm run test:e2e` starts the app and the emulators. Beside `npm run dev`, run `npx playwright test`.
+export default defineConfig({
+  testDir: 'test/e2e',
+  workers: 3,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    baseURL: `http://${HOST}:${APP_PORT}`,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium() },
+  },
+});
