@@ -3,10 +3,8 @@ import { issuesFrom, slipNoFor } from '@core/flow/rules';
 import { nameOf, withIssued } from '@core/flow/stock';
 import { Refusal } from '@core/refusal';
 import { rollUpStock } from '../reports/rollUp';
-import { commitOnce, type Handler } from '../shared';
+import { commitOnce, nextNumber, type Handler } from '../shared';
 import { loadTotals, saveTotals } from './stock';
-
-const COUNTER = 'transferSlips';
 
 export const issueParts: Handler<'issueParts'> = (input, context) =>
   commitOnce(input, context, async tx => {
@@ -20,11 +18,10 @@ export const issueParts: Handler<'issueParts'> = (input, context) =>
       before,
       after: withIssued(before, from.id, input.lines[index].qty),
     }));
-    const serial = ((await tx.get('counters', COUNTER))?.last ?? 0) + 1;
 
     const slip: TransferSlip = {
       id: input.id,
-      slipNo: slipNoFor(serial),
+      slipNo: slipNoFor(await nextNumber(tx, 'transferSlips')),
       fromStationId: from.id,
       fromStationName: from.name,
       toStationId: to.id,
@@ -46,7 +43,6 @@ export const issueParts: Handler<'issueParts'> = (input, context) =>
     };
     await rollUpStock(tx, { changes, at: slip.issuedAt });
     saveTotals(tx, changes, slip.issuedAt);
-    tx.put('counters', { id: COUNTER, last: serial });
     tx.put('transferSlips', slip);
     return { id: slip.id, slipNo: slip.slipNo, status: slip.status };
   });
