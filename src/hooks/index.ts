@@ -1,4 +1,4 @@
-export { useCall } from './useCall';
+export { useAnswer, useCall } from './useCall';
 export { useJob, type JobLine, type JobView } from './useJob';
 export { useLeaveGuard } from './useLeaveGuard';
 export { useNow } from './useNow';
@@ -6,4 +6,6 @@ export { useCount, usePaged, type Paged } from './usePaged';
 export { useSearch } from './useSearch';
 export * from './useShop';
 export { useQueue, useQueued, useQueueItems, useUnsyncedCount, useUser } from './useSignedIn';
-export { useList, useRecord, useSource, type Loadable } from './useSource';
+export { useKeptFresh, useList, useRecord, useSource, type Loadable } from './useSource';
+export { useJobs, useOpensOffline } from './useJobs';
+export { useSaveWork } from './useSaveWork';

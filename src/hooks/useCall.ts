@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { Unanswered } from '@api/unanswered';
 import type { CallInput, CallName } from '@core/calls';
 import { runtime } from '@/lib';
@@ -10,3 +10,7 @@ export const useCall = <Name extends CallName>(name: Name) =>
     mutationFn: (input: CallInput<Name>) => runtime().api.call(name, input),
     onError: error => error instanceof Unanswered && reconnect(),
   });
+
+/** What a call that only reads answers. No copy is kept, so it needs the network. */
+export const useAnswer = <Name extends CallName>(name: Name, input: CallInput<Name>) =>
+  useQuery({ queryKey: [name, input], queryFn: () => runtime().api.call(name, input) });

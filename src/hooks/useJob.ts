@@ -14,8 +14,8 @@ export interface JobView extends QueuedJob {
   lines: JobLine[];
 }
 
-/** A job with its part list, as it stands with the user's queued work. */
-export function useJob(jobId: string): Loadable<JobView> {
+/** A job with its part list, as it stands with the user's queued work, `without` one item's. */
+export function useJob(jobId: string, { without }: { without?: string } = {}): Loadable<JobView> {
   const user = useUser();
   const items = useQueueItems();
   const job = useSource(jobSource(jobId));
@@ -24,10 +24,11 @@ export function useJob(jobId: string): Loadable<JobView> {
 
   const data = useMemo(() => {
     if (!job.data || !lines.data || !parts.data) return undefined;
-    const view = withQueuedWork(job.data, lines.data, items, user);
+    const work = items.filter(item => item.input.id !== without);
+    const view = withQueuedWork(job.data, lines.data, work, user);
     const records = new Map(parts.data.map(part => [part.id, part]));
     return { ...view, lines: view.lines.map(line => ({ ...line, part: records.get(line.id)! })) };
-  }, [job.data, lines.data, parts.data, items, user]);
+  }, [job.data, lines.data, parts.data, items, without, user]);
 
   return {
     data,

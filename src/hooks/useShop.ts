@@ -1,6 +1,7 @@
 import { seesWorkshop } from '@core/shop/access';
+import { shopDay } from '@core/shop/time';
 import * as shop from '@/services/shopSources';
-import { useSettings } from '@/stores';
+import { serverNow, useSettings } from '@/stores';
 import { useUser } from './useSignedIn';
 import { useRecord, useSource } from './useSource';
 
@@ -21,4 +22,10 @@ export function useWorkshop() {
   const chosen = useSettings(settings => settings.workshopId);
   const id = chosen && seesWorkshop(user, chosen) ? chosen : user.workshopId;
   return { id, name: useWorkshops().data?.find(workshop => workshop.id === id)?.name };
+}
+
+/** The shop's day, which starts at the company's hour in the company's time zone. */
+export function useToday() {
+  const { data: company } = useCompany();
+  return company ? shopDay(serverNow(), company) : undefined;
 }

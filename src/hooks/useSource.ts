@@ -30,11 +30,20 @@ function feedCache(source: Source<unknown>): () => void {
   };
 }
 
+/** Listens to sources while mounted, which keeps the cache and their copies up to date. */
+export function useKeptFresh(sources: Source<unknown>[]): void {
+  const follow = useEffectEvent(() => sources.map(feedCache));
+  const keys = sources.map(source => source.key).join();
+  useEffect(() => {
+    const stops = follow();
+    return () => stops.forEach(stop => stop());
+  }, [keys]);
+}
+
 /** Reads a source and follows it live. Null reads nothing yet. */
 export function useSource<Value>(source: Source<Value> | null, { keepPrevious = false } = {}) {
   const queryKey = [source?.key];
-  const follow = useEffectEvent(() => (source ? feedCache(source) : undefined));
-  useEffect(() => follow(), [source?.key]);
+  useKeptFresh(source ? [source] : []);
 
   return useQuery({
     queryKey,

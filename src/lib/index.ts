@@ -1,3 +1,4 @@
-export { v4 as newId } from 'uuid';
+export { newId } from './newId';
 export { queryClient } from './queryClient';
 export { runtime, startRuntime } from './runtime';
+export { storage } from './storage';

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReportType } from '@core/reports/records';
+import type { Day } from '@core/shop/time';
 
 export type TabRoutes = { Home: undefined; Employees: undefined; Me: undefined };
 
@@ -21,14 +22,14 @@ export type Routes = {
   Slip: { slipId: string };
   PartQuery: undefined;
   Part: { partId: string };
-  ProcessReport: Editing | undefined;
-  Inspection: Editing | undefined;
+  ProcessReport: ({ partId?: string } & Editing) | undefined;
+  Inspection: ({ partId?: string } & Editing) | undefined;
   Approvals: undefined;
   Approval: { docId: string };
   NewRequest: undefined;
   Performance: undefined;
   Reports: undefined;
-  Report: { type: ReportType };
+  Report: { type: ReportType; projectId?: string; range?: { from: Day; to: Day } };
   Settings: undefined;
   OfflineData: undefined;
 };

@@ -44,7 +44,7 @@ export const jobPartRecordsSource = (jobId: string, lines: NestingPart[]) =>
   recordsSource(
     'parts',
     lines.map(line => line.partId),
-    `parts of ${jobId}`,
+    { key: `parts of ${jobId}` },
   );
 
 export const jobTransfersSource = (jobId: string) =>

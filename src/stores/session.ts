@@ -11,13 +11,15 @@ export interface Session {
   clockOffset: number;
 }
 
+export type Ending = 'expired' | 'tokenLost' | 'accountDisabled' | 'noUserRecord';
+
 interface SessionState {
   session: Session | null;
   queue: Queue | null;
   /** Firebase dropped the sign-in. Saved data still opens, but nothing syncs until a new one. */
   tokenLost: boolean;
   /** Why the last session ended without its user asking. */
-  ended: { why: 'expired' | 'accountDisabled' | 'noUserRecord'; email: string } | null;
+  ended: { why: Ending; email: string } | null;
 }
 
 export const useSession = create<SessionState>(() => ({

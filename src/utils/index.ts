@@ -1,3 +1,5 @@
 export * from './dates';
 export * from './errors';
 export * from './figures';
+export * from './machineChoice';
+export * from './clockTime';

@@ -1,41 +1,25 @@
-import type { ReactElement, ReactNode } from 'react';
-import { FlatList } from 'react-native';
 import type { Loadable, Paged } from '@/hooks';
-import { layout, Stack } from './Layout';
+import { CardList, type CardListProps } from './CardList';
 import { Empty, Loaded, Loading, type EmptyProps } from './States';
 
-interface Props<Item> {
+interface Props<Item> extends Pick<
+  CardListProps<Item>,
+  'renderItem' | 'header' | 'refreshControl'
+> {
   from: Loadable<Item[]> & Partial<Paged<Item>>;
-  renderItem(item: Item): ReactElement;
   empty: EmptyProps;
-  /** Search, chips or tabs. They scroll away with the list. */
-  header?: ReactNode;
 }
 
-/** A screen's list of cards, with its loading, empty and error states. Use it in `<Screen fixed>`. */
-export function PagedList<Item extends { id: string }>({
-  from,
-  renderItem,
-  empty,
-  header,
-}: Props<Item>) {
+/** A card list with its loading, empty and error states, which asks for more near its end. */
+export function PagedList<Item extends { id: string }>({ from, empty, ...list }: Props<Item>) {
+  const end = (items: Item[]) =>
+    from.hasMore ? <Loading /> : items.length === 0 && <Empty {...empty} />;
   return (
-    <FlatList
-      data={from.data}
-      keyExtractor={item => item.id}
-      renderItem={({ item }) => renderItem(item)}
-      ListHeaderComponent={header ? <Stack gap="md">{header}</Stack> : null}
-      ListEmptyComponent={
-        <Stack>
-          <Loaded from={from}>{() => <Empty {...empty} />}</Loaded>
-        </Stack>
-      }
-      ListFooterComponent={from.hasMore ? <Loading /> : null}
+    <CardList
+      {...list}
+      items={from.data}
       onEndReached={from.loadMore}
-      onEndReachedThreshold={0.5}
-      initialNumToRender={6}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[layout.column, layout.page]}
+      footer={<Loaded from={from}>{end}</Loaded>}
     />
   );
 }

@@ -1,14 +1,9 @@
 import type { ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-  type ScrollViewProps,
-} from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from '@/constants';
 import type { Loadable } from '@/hooks';
+import { FormScroll } from './FormScroll';
 import { Header, type HeaderProps } from './Header';
 import { layout } from './Layout';
 import { OfflineBanner } from './OfflineBanner';
@@ -57,14 +52,10 @@ export function Screen({ top, strip, footer, fixed, refreshControl, children, ..
           {children}
         </View>
       ) : (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          refreshControl={refreshControl}
-          tabIndex={0}
-        >
+        <FormScroll refreshControl={refreshControl}>
           {lead}
           <View style={[layout.column, layout.page]}>{children}</View>
-        </ScrollView>
+        </FormScroll>
       )}
       <View style={[Boolean(footer) && styles.footer, { paddingBottom: bottom }]}>
         {footer ? <View style={[layout.column, layout.page, styles.actions]}>{footer}</View> : null}

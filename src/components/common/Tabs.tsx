@@ -6,7 +6,7 @@ import { Touchable } from './Touchable';
 interface Props<Key> {
   tabs: { key: Key; label: string }[];
   selected: Key;
-  onSelect(key: Key): void;
+  onSelect(key: NoInfer<Key>): void;
 }
 
 export function Tabs<Key extends string>({ tabs, selected, onSelect }: Props<Key>) {

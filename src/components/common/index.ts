@@ -25,3 +25,4 @@ export { FormField, TextField } from './TextField';
 export { Timeline, type TimelineEntry } from './Timeline';
 export { Toggle } from './Toggle';
 export { Touchable } from './Touchable';
+export { CardList } from './CardList';

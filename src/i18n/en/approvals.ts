@@ -1,1 +1,56 @@
-export const approvals = {};
+export const approvals = {
+  tabs: { pending: 'Pending', done: 'Done', mine: 'Mine' },
+  status: { pending: 'Pending', approved: 'Approved', rejected: 'Rejected' },
+  none: {
+    pending: 'Nothing is waiting',
+    done: 'Nothing has been decided yet',
+    mine: 'You have made no requests',
+    text: 'Requests for material, scrap, remnants and overtime show here.',
+  },
+  types: {
+    material_request: {
+      name: 'Material request',
+      item: 'Grade and size',
+      unit: 'Plates',
+      amount_one: '{{count}} plate',
+      amount_other: '{{count}} plates',
+    },
+    scrap: {
+      name: 'Scrap',
+      item: 'Part and fault',
+      unit: 'Pieces',
+      amount_one: '{{count}} piece',
+      amount_other: '{{count}} pieces',
+    },
+    remnant: {
+      name: 'Remnant',
+      item: 'Grade and size',
+      unit: 'Weight, kg',
+      amount_one: '{{count}} kg',
+      amount_other: '{{count}} kg',
+    },
+    overtime: {
+      name: 'Overtime',
+      item: 'Day and work',
+      unit: 'Hours',
+      amount_one: '{{count}} hour',
+      amount_other: '{{count}} hours',
+    },
+  },
+  history: {
+    submitted: 'Submitted by {{name}}',
+    pending: 'Waiting for {{name}}',
+    approved: 'Approved by {{name}}',
+    rejected: 'Rejected by {{name}}',
+  },
+  new: 'New request',
+  approver: 'Approver',
+  noApprover: 'There is no other supervisor to decide this. Ask the office.',
+  addLine: 'Add a line',
+  removeLine: 'Remove this line',
+  note: 'Note (optional)',
+  badAmount: 'Type a number above 0, such as 2 or 1.5.',
+  comment: 'Comment',
+  approve: 'Approve',
+  reject: 'Reject',
+};

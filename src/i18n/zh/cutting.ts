@@ -1,5 +1,49 @@
 import type { cutting as english } from '../en/cutting';
 
-export const cutting: typeof english = {};
+export const cutting: typeof english = {
+  done: '合格',
+  scrap: '报废',
+  allRemaining: '全部完成',
+  plan: '计划 {{planned}} · 已报 {{reported}} · 剩余 {{remaining}}',
+  goodPieces: '合格 {{count}} 件',
+  scrapPieces: '报废 {{count}} 件（{{reasons}}）',
+  scrapReason: '报废原因',
+  scrapNote: '具体情况',
+  scrapReasons: {
+    incompleteCut: '未割透',
+    dross: '挂渣',
+    outOfSquare: '切口不垂直',
+    wrongSize: '尺寸不符',
+    distortion: '变形',
+    pierceBlowOut: '穿孔爆孔',
+    plateMoved: '钢板移位',
+    materialDefect: '材料缺陷',
+    programError: '程序错误',
+    other: '其他',
+  },
+  machine: '切割机',
+  startedAt: { day: '开始日期', time: '开始时间' },
+  endedAt: { day: '结束日期', time: '结束时间' },
+  today: '今天',
+  yesterday: '昨天',
+  badTime: '请输入时间，例如 730 或 14:05。',
+  future: '不能填写将来的时间。',
+  remnant: '余料备注',
+  remnantHint: '选填：余料尺寸和存放位置。',
+};
 
-export const cuttingRefusals = {};
+export const cuttingRefusals = {
+  confirmBeforeReporting: '请先确认信息移植，再进行报工。',
+  nothingReported: '请至少填写一件，合格或报废均可。',
+  notOnJob: '报工中含有不属于此任务的零件。',
+  overPlan: '{{partNo}}：填写了 {{entered}} 件，但计划 {{planned}} 件中只剩 {{remaining}} 件。',
+  scrapNeedsReason: '{{partNo}}：报废必须选择原因。',
+  otherScrapNeedsNote: '{{partNo}}：请说明具体原因。',
+  endsBeforeStart: '结束时间不能早于开始时间。',
+  cutTooLong: '一次报工最长 {{hours}} 小时，请检查日期。',
+  cutNeedsMachine: '请选择切割这张钢板的切割机。',
+  alreadyReversed: '{{name}} 已冲销这次报工。',
+  closeNeedsReason: '还有 {{uncut}} 件未切，关闭任务必须填写原因。',
+  closeWaitsForDispatch: '程序正在下发，请在结束后再关闭任务。',
+  closeUnconfirmed: '{{machine}} 上可能仍有 {{fileName}}，请确认后再关闭。',
+};

@@ -1,1 +1,3 @@
-export {};
+export { ApprovalScreen } from './ApprovalScreen';
+export { ApprovalsScreen } from './ApprovalsScreen';
+export { NewRequestScreen } from './NewRequestScreen';

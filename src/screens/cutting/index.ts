@@ -1,1 +1,1 @@
-export {};
+export { CutReportScreen } from './CutReportScreen';

@@ -1,1 +1,2 @@
-export {};
+export { JobScreen } from './JobScreen';
+export { JobsScreen } from './JobsScreen';

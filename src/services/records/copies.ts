@@ -40,15 +40,28 @@ async function readFile(name: string): Promise<unknown> {
   }
 }
 
-export const readCopy = <Value>(source: Source<Value>) =>
-  readFile(copyName(source)) as Promise<Value | undefined>;
-
-/** Every record of a collection that any copy holds, each as it was last seen. */
-export async function savedRecords(from: string): Promise<{ id: string }[]> {
-  const names = [...useCopies.getState().names].filter(name => name.startsWith(prefixOf(from)));
-  const records = (await Promise.all(names.map(readFile))).flat().filter(Boolean);
-  return [...new Map((records as { id: string }[]).map(record => [record.id, record])).values()];
+/** Works a source's value out from these copies, taking each record as it was last seen. */
+async function workOut<Value>(source: Source<Value>, names: string[]) {
+  // A subcollection's other copies belong to other parents.
+  if (source.from.includes('/')) return undefined;
+  const ofCollection = names.filter(name => name.startsWith(prefixOf(source.from)));
+  const records = (await Promise.all(ofCollection.map(readFile))).flat().filter(Boolean);
+  const byId = new Map((records as { id: string }[]).map(record => [record.id, record]));
+  return source.among([...byId.values()]);
 }
+
+/** A source's own copy, with what later copies know of the same records. */
+export async function readCopy<Value>(source: Source<Value>): Promise<Value | undefined> {
+  const name = copyName(source);
+  const own = (await readFile(name)) as Value | undefined;
+  if (own === undefined) return undefined;
+  const names = [...useCopies.getState().names];
+  return (await workOut(source, names.slice(names.indexOf(name)))) ?? own;
+}
+
+/** For a source that has no copy of its own, such as a search. */
+export const readFromOtherCopies = <Value>(source: Source<Value>) =>
+  workOut(source, [...useCopies.getState().names]);
 
 // Writes go one at a time, so that an older answer never lands on top of a newer one.
 let lastWrite: Promise<unknown> = Promise.resolve();

@@ -3,7 +3,7 @@ import { Unanswered, within } from '@api/unanswered';
 import type { Collection } from '@core/collections';
 import type { Query } from '@core/query';
 import { isOffline, useConnection } from '@/stores';
-import { readCopy, saveCopy, savedRecords } from './copies';
+import { readCopy, readFromOtherCopies, saveCopy } from './copies';
 import { compile, type Source } from './sources';
 
 const READ_TIMEOUT_MS = 15_000;
@@ -27,9 +27,7 @@ export async function read<Value>(source: Source<Value>): Promise<Value> {
   try {
     return await serverAnswer(source);
   } catch (error) {
-    // A subcollection's copies belong to other parents, so they cannot stand in.
-    const saved = source.from.includes('/') ? [] : await savedRecords(source.from);
-    const found = source.among(saved);
+    const found = await readFromOtherCopies(source);
     if (found === undefined) throw error;
     return found;
   }

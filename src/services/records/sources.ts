@@ -78,11 +78,14 @@ const IDS_PER_QUERY = 30;
 export function recordsSource<C extends Collection>(
   from: C,
   ids: string[],
-  key = JSON.stringify([from, ids]),
+  {
+    where = [],
+    key = JSON.stringify([from, ids, where]),
+  }: Pick<Query<C>, 'where'> & { key?: string } = {},
 ): Source<Collections[C][]> {
   const batches = Array.from({ length: Math.ceil(ids.length / IDS_PER_QUERY) }, (_, index) => {
     const some = ids.slice(index * IDS_PER_QUERY, (index + 1) * IDS_PER_QUERY);
-    return listSource({ from, where: [['id', 'in', some]], limit: IDS_PER_QUERY });
+    return listSource({ from, where: [['id', 'in', some], ...where], limit: IDS_PER_QUERY });
   });
   return {
     from,

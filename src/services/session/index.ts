@@ -1,8 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { signInWithEmailAndPassword } from 'firebase/auth';
 import { within } from '@api/unanswered';
-import { queryClient, runtime } from '@/lib';
-import { serverNow, useConnection, useSession, type Session } from '@/stores';
+import { queryClient, runtime, storage } from '@/lib';
+import { serverNow, useConnection, useSession, type Ending, type Session } from '@/stores';
 import { reconnect } from '../connection';
 import { openQueue } from '../queue';
 import { openCopies } from '../records';
@@ -10,7 +9,7 @@ import { AUTH_TIMEOUT_MS, checkIn, renewToken, wantsNewToken } from './checkIn';
 import { hasExpired, readSession, removeSession, writeSession } from './storedSession';
 import { keepUp } from './upkeep';
 
-type Ending = Parameters<Parameters<typeof keepUp>[2]>[0];
+export { signInProblem } from './signInProblem';
 
 let stopUpkeep = () => {};
 
@@ -22,7 +21,7 @@ async function open(session: Session): Promise<void> {
       userId,
       api,
       media,
-      storage: AsyncStorage,
+      storage,
       files: device.files,
       clock: serverNow,
       worthTrying: () =>

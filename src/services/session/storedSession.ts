@@ -1,4 +1,4 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { storage } from '@/lib';
 import { DAY } from '@core/shop/time';
 import type { Session } from '@/stores';
 
@@ -13,7 +13,7 @@ export const hasExpired = ({ acceptedAt }: Session) =>
 /** A record that cannot be read costs only a new sign-in. */
 export async function readSession(): Promise<Session | null> {
   try {
-    const stored = JSON.parse((await AsyncStorage.getItem(KEY)) ?? '');
+    const stored = JSON.parse((await storage.getItem(KEY)) ?? '');
     return stored.format === FORMAT ? stored.session : null;
   } catch {
     return null;
@@ -22,6 +22,6 @@ export async function readSession(): Promise<Session | null> {
 
 /** So does one that cannot be written: a full phone must still let its user in to sync. */
 export const writeSession = (session: Session) =>
-  AsyncStorage.setItem(KEY, JSON.stringify({ format: FORMAT, session })).catch(() => {});
+  storage.setItem(KEY, JSON.stringify({ format: FORMAT, session })).catch(() => {});
 
-export const removeSession = () => AsyncStorage.removeItem(KEY);
+export const removeSession = () => storage.removeItem(KEY);

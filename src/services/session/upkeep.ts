@@ -4,19 +4,17 @@ import { Refusal } from '@core/refusal';
 import type { User } from '@core/shop/records';
 import { HOUR } from '@core/shop/time';
 import { runtime } from '@/lib';
-import { useConnection, useSession } from '@/stores';
+import { useConnection, useSession, type Ending } from '@/stores';
 import { watchConnection } from '../connection';
 import type { Queue } from '../queue';
 import { checkIn, renewToken } from './checkIn';
 import { hasExpired, writeSession } from './storedSession';
 
-type End = (why: 'expired' | 'accountDisabled' | 'noUserRecord') => void;
-
 const standing = (user?: User | null) =>
   JSON.stringify([user?.roles, user?.workshopId, user?.stationId, user?.name]);
 
 /** Keeps a session true to the server, and its queue moving, until stopped. */
-export function keepUp(userId: string, queue: Queue, end: End): () => void {
+export function keepUp(userId: string, queue: Queue, end: (why: Ending) => void): () => void {
   let stopped = false;
 
   async function renew() {

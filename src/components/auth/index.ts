@@ -1,0 +1,1 @@
+export { Doorway } from './Doorway';

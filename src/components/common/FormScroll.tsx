@@ -1,0 +1,46 @@
+import { useImperativeHandle, useRef, type Ref } from 'react';
+import {
+  Keyboard,
+  Platform,
+  ScrollView,
+  TextInput,
+  type ScrollViewProps,
+  type View,
+} from 'react-native';
+import { space } from '@/constants';
+
+/** A page's scroll view. When the keyboard shrinks it, the focused field stays in sight. */
+export function FormScroll({ ref, ...props }: ScrollViewProps & { ref?: Ref<ScrollView> }) {
+  const scroll = useRef<ScrollView>(null);
+  const content = useRef<View>(null!);
+  const offset = useRef(0);
+  useImperativeHandle(ref, () => scroll.current!);
+
+  function revealFocused(visibleHeight: number) {
+    TextInput.State.currentlyFocusedInput()?.measureLayout(content.current, (_x, y, _w, height) => {
+      const needed = y + height + space.xxl - visibleHeight;
+      if (needed > offset.current) scroll.current?.scrollTo({ y: needed });
+    });
+  }
+
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      // iOS's number pads have no key that closes them.
+      keyboardDismissMode={Platform.select({ ios: 'on-drag' })}
+      scrollEventThrottle={100}
+      tabIndex={0}
+      {...props}
+      ref={scroll}
+      innerViewRef={content}
+      onScroll={event => {
+        offset.current = event.nativeEvent.contentOffset.y;
+        props.onScroll?.(event);
+      }}
+      onLayout={event => {
+        if (Keyboard.isVisible()) revealFocused(event.nativeEvent.layout.height);
+        props.onLayout?.(event);
+      }}
+    />
+  );
+}

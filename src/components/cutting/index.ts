@@ -1,0 +1,3 @@
+export { CutDetails, CutMachine } from './CutDetails';
+export { CutLineCard } from './CutLineCard';
+export { useCutForm } from './useCutForm';

@@ -1,0 +1,3 @@
+export { OfflineDataScreen } from './OfflineDataScreen';
+export { PersonalCentreScreen } from './PersonalCentreScreen';
+export { SettingsScreen } from './SettingsScreen';
