@@ -1,3 +1,6 @@
+import type { PartTotal } from '@core/flow/records';
+import { heldAt } from '@core/flow/stock';
+import { milligrams, sumBy } from '@core/reports/amounts';
 import { figures } from '@core/reports/figures';
 import { toDate } from '@core/reports/range';
 import type { ReportRow } from '@core/reports/results';
@@ -21,25 +24,24 @@ const figuresOf = (inRange: Moves, untilEnd: Moves) =>
 const hasGoods = (row: ReportRow) => row.figures.some(figure => figure.value !== 0);
 
 async function partsInStores(stores: Station[], projectId: string, { after }: Question) {
-  const names = Object.fromEntries(stores.map(({ id, name }) => [id, name]));
+  const inStores = (part: PartTotal) => sumBy(stores, ({ id }) => heldAt(part, id));
   const { records, next } = await readPage(
     {
-      from: 'stock',
-      where: [
-        ['projectId', '==', projectId],
-        ['held', '==', true],
-      ],
+      from: 'partTotals',
+      where: [['projectId', '==', projectId]],
       order: ['partNo', 'id'],
-      keep: stock => stock.stationId in names,
+      keep: part => inStores(part) > 0,
     },
     after,
   );
-  const rows = records.map<ReportRow>(({ id, partNo, revision, stationId, qty }) => ({
+  const rows = records.map<ReportRow>(part => ({
     tab: 'part',
-    id,
-    name: revision ? `${partNo} (${revision})` : partNo,
-    details: [names[stationId]],
-    figures: figures({ pieces: qty }),
+    id: part.id,
+    name: part.revision ? `${part.partNo} (${part.revision})` : part.partNo,
+    figures: figures({
+      pieces: inStores(part),
+      weight: milligrams(part.netWeight, inStores(part)),
+    }),
   }));
   return { rows, next };
 }
