@@ -1,4 +1,3 @@
-import { clearTimeout, setTimeout } from 'node:timers';
 import type { Logger } from 'pino';
 import type { Api } from '@api/client';
 import type { LinkCheck } from '@core/dispatch/calls';
@@ -37,7 +36,7 @@ export function startHeartbeat({ lines, api, log, onAnswer, onSilence }: Heartbe
   let stopped = false;
   let lastReport = Promise.resolve();
   let waitingReport: Promise<void> | null = null;
-  let reportTimer: NodeJS.Timeout | undefined;
+  let reportTimer: ReturnType<typeof setTimeout> | undefined;
 
   function warnOfUnknown(machineCodes: string[]) {
     for (const { code } of lines) {

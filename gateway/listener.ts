@@ -1,4 +1,3 @@
-import { clearTimeout, setTimeout } from 'node:timers';
 import type { Logger } from 'pino';
 import type { Dispatch } from '@core/dispatch/records';
 import type { Cloud } from './cloud';
@@ -9,7 +8,7 @@ const RECONNECT_AFTER_MS = 15_000;
 /** Listens for dispatches for as long as the gateway runs, whatever becomes of the connection. */
 export function startListener(cloud: Cloud, log: Logger, onActive: (active: Dispatch[]) => void) {
   let stopWatching = cloud.watch(onActive, tryLater);
-  let timer: NodeJS.Timeout | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
   let lastProblem: string | null = null;
   let stopped = false;
 
