@@ -5,110 +5,144 @@ import { aFlow } from '../../support/flow';
 import { aJob, aShop } from '../../support/shop';
 import { whereabouts } from './whereabouts';
 
-const KINDS = [
-  'cut',
-  'reverse',
-  'issue',
-  'onward',
-  'receive',
-  'withdraw',
-  'report',
-  'inspect',
-  'resend',
-];
+/** Receipts are frequent so that pieces reach welding, where onward issues and scrap can succeed. */
+const OPERATION_WEIGHTS = {
+  cut: 1,
+  reverse: 1,
+  issue: 3,
+  issueOnward: 2,
+  receive: 4,
+  withdraw: 1,
+  report: 2,
+  inspect: 2,
+  resend: 2,
+};
 
-const moves = fc.array(
-  fc.record({
-    kind: fc.constantFrom(...KINDS, 'issue', 'receive', 'receive'),
-    qty: fc.integer({ min: 1, max: 4 }),
-    pick: fc.nat(11),
-  }),
-  { minLength: 30, maxLength: 30 },
-);
+const operationArbitrary = fc.record({
+  type: fc.oneof(
+    ...Object.entries(OPERATION_WEIGHTS).map(([type, weight]) => ({
+      arbitrary: fc.constant(type),
+      weight,
+    })),
+  ),
+  qty: fc.integer({ min: 1, max: 4 }),
+  /** Selects the slip, station or earlier request that the operation applies to. */
+  selector: fc.nat(59),
+});
 
-/** Gives each kind of move as a call that can be sent again unchanged. */
-function callsOf({ users, stations }, flow) {
-  const places = [
-    { station: stations.cutting, keeper: users.operator },
-    { station: stations.welding, keeper: users.receiver },
-    { station: stations.store, keeper: users.storekeeper },
-  ];
-  const cutIds = [];
+const INITIAL_CUT = { type: 'cut', qty: 4, selector: 0 };
+
+/** One of the last two items. Older slips are mostly settled, and would only be refused. */
+const selectRecent = (items, selector) => items.at(-1 - (selector % 2)) ?? items.at(-1);
+
+/**
+ * Each builder returns a request: a function that sends the same input every time that it is called.
+ * It returns undefined if the operation needs a slip and none has been issued.
+ */
+function createRequestBuilders({ users, stations }, flow) {
+  const cutting = { station: stations.cutting, user: users.operator };
+  const welding = { station: stations.welding, user: users.receiver };
+  const store = { station: stations.store, user: users.storekeeper };
+  const cutReportIds = [];
   const slips = [];
 
-  return ({ kind, qty, pick }) => {
-    const id = randomUUID();
-    const at = Date.now();
-    const recent = list => list.at(-1 - (pick % 2)) ?? list.at(-1);
-    const slip = recent(slips);
-    const issue = (from, to) => async () => {
-      const result = await flow.issue([qty], {
-        id,
-        by: from.keeper,
-        from: from.station,
-        to: to.station,
-      });
-      slips.push({ id, qty, from, to });
+  function buildIssue({ id, qty }, sender, recipient) {
+    return async () => {
+      const route = { by: sender.user, from: sender.station, to: recipient.station };
+      const result = await flow.issue([qty], { id, ...route });
+      if (!slips.some(slip => slip.id === id)) slips.push({ id, qty, sender, recipient });
       return result;
     };
-    const scrap = {
-      scrapQty: Math.ceil(qty / 2),
-      scrapStationId: places[pick % 2].station.id,
-      note: 'Cracked',
-    };
-    return {
-      cut: () =>
-        cutIds.push(id) && flow.cut([2 * qty], { id, startedAt: at - 60_000, endedAt: at }),
-      reverse: () => flow.reverse(recent(cutIds)),
-      issue: issue(places[0], places[1 + (pick % 2)]),
-      onward: issue(places[1 + (pick % 2)], places[2 - (pick % 2)]),
-      receive:
-        slip &&
-        (() =>
-          flow.receive(slip, [pick % (slip.qty + 1)], {
-            id,
-            by: slip.to.keeper,
-            rejectReason: 'Bent',
-          })),
-      withdraw: slip && (() => flow.withdraw(slip, { id, by: slip.from.keeper })),
-      report: () => flow.report(qty, { id, reportedAt: at }),
-      inspect: () => flow.inspect({ id, inspectedAt: at, passQty: pick % 2, ...scrap }),
-    }[kind];
+  }
+
+  return {
+    cut({ id, qty, timestamp }) {
+      cutReportIds.push(id);
+      return () => flow.cut([3 * qty], { id, startedAt: timestamp - 60_000, endedAt: timestamp });
+    },
+    reverse({ selector }) {
+      const reportId = selectRecent(cutReportIds, selector);
+      return () => flow.reverse(reportId);
+    },
+    issue: operation => buildIssue(operation, cutting, welding),
+    issueOnward: operation => buildIssue(operation, welding, store),
+    receive({ id, qty, selector }) {
+      const slip = selectRecent(slips, selector);
+      if (!slip) return undefined;
+      const acceptedQty = Math.min(qty - 1, slip.qty);
+      const input = { id, by: slip.recipient.user, rejectReason: 'Bent' };
+      return () => flow.receive(slip, [acceptedQty], input);
+    },
+    withdraw({ id, selector }) {
+      const slip = selectRecent(slips, selector);
+      if (!slip) return undefined;
+      return () => flow.withdraw(slip, { id, by: slip.sender.user });
+    },
+    report({ id, qty, timestamp }) {
+      return () => flow.report(qty, { id, reportedAt: timestamp });
+    },
+    inspect({ id, qty, selector, timestamp }) {
+      const scrapQty = Math.ceil(qty / 2);
+      const scrapStationId = [cutting, welding][selector % 2].station.id;
+      const findings = { passQty: qty - scrapQty, scrapQty, scrapStationId, note: 'Cracked' };
+      return () => flow.inspect({ id, inspectedAt: timestamp, ...findings });
+    },
   };
 }
 
-test('after any order of moves, good cut = at stations + in transit + scrapped', async () => {
-  const taken = new Set();
-
-  async function play(sequence) {
-    const shop = await aShop();
-    const plan = await aJob(shop, { parts: { 'FL-201': 500 } });
-    const callFor = callsOf(shop, await aFlow(shop, plan));
-    const sent = [];
-    let places = {};
-
-    for (const move of [{ kind: 'cut', qty: 4, pick: 0 }, ...sequence]) {
-      if (move.kind === 'resend') {
-        const { call, result } = sent[move.pick % sent.length];
-        expect(await call()).toEqual(result);
-        expect(await whereabouts(shop, plan.parts[0])).toEqual(places);
-        taken.add(move.kind);
-        continue;
-      }
-      const call = callFor(move);
-      if (!call) continue;
-      try {
-        const result = await call();
-        if (move.kind !== 'reverse') sent.push({ call, result });
-        taken.add(move.kind);
-      } catch (error) {
-        if (!(error instanceof Refusal)) throw error;
-      }
-      places = await whereabouts(shop, plan.parts[0]);
-    }
+/** Resolves with null if the server refuses the request. Any other error fails the test. */
+async function sendRequest(request) {
+  try {
+    return { request, result: await request() };
+  } catch (error) {
+    if (error instanceof Refusal) return null;
+    throw error;
   }
+}
 
-  await fc.assert(fc.asyncProperty(moves, play), { seed: 6, numRuns: 5, unbiased: true });
-  // Moves that were all refused would prove nothing.
-  expect(taken).toEqual(new Set(KINDS));
+/** Asserts the invariant after each operation, and returns the types that the server accepted. */
+async function runOperations(operations) {
+  const shop = await aShop();
+  const plan = await aJob(shop, { parts: { 'FL-201': 500 } });
+  const builders = createRequestBuilders(shop, await aFlow(shop, plan));
+  const assertInvariant = () => whereabouts(shop, plan.parts[0]);
+  const acceptedRequests = [];
+  const acceptedTypes = [];
+  let locations;
+
+  for (const operation of [INITIAL_CUT, ...operations]) {
+    if (operation.type === 'resend') {
+      const { request, result } = acceptedRequests[operation.selector % acceptedRequests.length];
+      expect(await request()).toEqual(result);
+      expect(await assertInvariant()).toEqual(locations);
+      acceptedTypes.push(operation.type);
+      continue;
+    }
+
+    const buildRequest = builders[operation.type];
+    const request = buildRequest({ ...operation, id: randomUUID(), timestamp: Date.now() });
+    if (!request) continue;
+    const accepted = await sendRequest(request);
+    if (accepted) {
+      acceptedRequests.push(accepted);
+      acceptedTypes.push(operation.type);
+    }
+    locations = await assertInvariant();
+  }
+  return acceptedTypes;
+}
+
+test('after any sequence of operations, good cut = at stations + in transit + scrapped', async () => {
+  const acceptedTypes = [];
+  const sequenceArbitrary = fc.array(operationArbitrary, { minLength: 30, maxLength: 30 });
+
+  await fc.assert(
+    fc.asyncProperty(sequenceArbitrary, async operations => {
+      acceptedTypes.push(...(await runOperations(operations)));
+    }),
+    { seed: 6, numRuns: 5, unbiased: true },
+  );
+
+  // An operation type that was refused every time has not been tested.
+  expect(new Set(acceptedTypes)).toEqual(new Set(Object.keys(OPERATION_WEIGHTS)));
 });
