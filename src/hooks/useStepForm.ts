@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import {
   useForm,
   useWatch,
@@ -8,63 +7,55 @@ import {
   type Path,
   type PathValue,
 } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { useSheets } from '@/components/overlay';
-import { isOffline } from '@/stores';
+import type { Work } from '@/services/queue';
 import { useLeaveGuard } from './useLeaveGuard';
+import { useSaveWork } from './useSaveWork';
 
-interface StepForm<Values> {
-  initial: Values;
-  /** What is wrong first, and in which field. */
-  check(values: Values): [field: keyof Values, message: string] | null;
-  save(values: Values): Promise<void>;
-  /** True when something outside the fields would be lost, such as a photo. */
-  holdsMore?: boolean;
+interface StepFormOptions<Values> {
+  initialValues: Values;
+  /** Returns the first invalid field and its message, or null if `values` are valid. */
+  validateValues(values: Values): [field: keyof Values, message: string] | null;
+  buildWork(values: Values): Work & { photo?: Uint8Array | null };
+  /** The photo is not a form value, so the form's own dirty state does not cover it. */
+  isPhotoDirty?: boolean;
 }
 
-/** A form that the shop's rules check, and that goes back once its work is in the queue. */
+/** Form state for a process report or an inspection. Navigates back once the work is queued. */
 export function useStepForm<Values extends FieldValues>({
-  initial,
-  check,
-  save,
-  holdsMore = false,
-}: StepForm<Values>) {
-  const { t } = useTranslation();
-  const { toast } = useSheets();
+  initialValues,
+  validateValues,
+  buildWork,
+  isPhotoDirty = false,
+}: StepFormOptions<Values>) {
   const { control, formState, handleSubmit, setValue, trigger } = useForm<Values>({
-    defaultValues: initial as DefaultValues<Values>,
+    defaultValues: initialValues as DefaultValues<Values>,
     resolver(values) {
-      const [field, message] = check(values) ?? [];
+      const [field, message] = validateValues(values) ?? [];
       if (!field) return { values, errors: {} };
       return { values: {}, errors: { [field]: { type: 'rule', message } } as FieldErrors<Values> };
     },
   });
   const { errors, isDirty, isSubmitted } = formState;
   const values = useWatch({ control }) as Values;
-  const leave = useLeaveGuard(isDirty || holdsMore);
-  const saving = useMutation({
-    mutationFn: save,
-    onSuccess() {
-      toast(t(isOffline() ? 'common.savedOffline' : 'common.savedAndSending'));
-      leave();
-    },
-  });
+  const leaveScreen = useLeaveGuard(isDirty || isPhotoDirty);
+  const saveMutation = useSaveWork(() => leaveScreen());
 
-  const field = <Name extends Path<Values>>(name: Name) => ({
+  const getFieldProps = <Name extends Path<Values>>(name: Name) => ({
     value: values[name] as PathValue<Values, Name>,
     error: errors[name]?.message as string | undefined,
     onChange(value: PathValue<Values, Name>) {
       setValue(name, value, { shouldDirty: true });
-      // A rule spans fields, so a change in one can settle the error of another.
+      // Validation spans fields, so a change to one field can clear the error of another.
       if (isSubmitted) void trigger();
     },
   });
 
   return {
     values,
-    field,
-    submit: handleSubmit(checked => saving.mutate(checked)),
-    saving: saving.isPending || saving.isSuccess,
-    error: saving.error,
+    getFieldProps,
+    submitForm: handleSubmit(validValues => saveMutation.mutate(buildWork(validValues))),
+    isSaving: saveMutation.isPending || saveMutation.isSuccess,
+    saveError: saveMutation.error,
+    validationMessage: Object.values(errors).at(0)?.message as string | undefined,
   };
 }

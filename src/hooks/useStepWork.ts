@@ -1,7 +1,7 @@
 import type { Inspection, ProcessReport } from '@core/flow/records';
 import type { Query } from '@core/query';
 import type { Instant } from '@core/shop/time';
-import type { QueueItem } from '@/services/queue';
+import { isUnsent, type QueueItem } from '@/services/queue';
 import { usePaged, type Paged } from './usePaged';
 import { useQueued, useUser } from './useSignedIn';
 
@@ -18,8 +18,10 @@ export interface StepWork {
   partNo: string;
   revision: string | null;
   input: QueueItem<StepCall>['input'] | ProcessReport | Inspection;
-  /** Its item in this user's queue. */
-  queued?: QueueItem<StepCall>;
+  /** True if `input` is the server's record. Its photo may still be in the queue. */
+  isRecorded: boolean;
+  /** The item in this user's queue, while it is pending or failed. */
+  unsentItem?: QueueItem<StepCall>;
 }
 
 const timeOf = (work: StepWork['input']) =>
@@ -36,31 +38,39 @@ export function useStepWork(
     ({ input }) => !partId || input.partId === partId,
   );
 
-  const work = new Map<string, StepWork>();
-  for (const queued of items) {
-    const { input, subject } = queued;
-    const { id } = input;
-    work.set(id, {
-      id,
+  const workById = new Map<string, StepWork>();
+  for (const item of items) {
+    const { input, subject } = item;
+    workById.set(input.id, {
+      id: input.id,
       at: timeOf(input),
       by: user.name,
       partNo: subject,
       revision: null,
       input,
-      queued,
+      isRecorded: false,
+      unsentItem: isUnsent(item) ? item : undefined,
     });
   }
   for (const record of records.data ?? []) {
     const { id, partNo, revision } = record;
-    const by = 'reportedByName' in record ? record.reportedByName : record.inspectorName;
-    work.set(id, { ...work.get(id), id, at: timeOf(record), by, partNo, revision, input: record });
+    workById.set(id, {
+      id,
+      at: timeOf(record),
+      by: 'reportedByName' in record ? record.reportedByName : record.inspectorName,
+      partNo,
+      revision,
+      input: record,
+      isRecorded: true,
+      unsentItem: workById.get(id)?.unsentItem,
+    });
   }
 
-  const known = records.data !== undefined || work.size > 0;
-  const last = records.data?.at(-1);
+  const hasData = records.data !== undefined || workById.size > 0;
+  const lastRecord = records.data?.at(-1);
   return {
     ...records,
-    data: known ? [...work.values()].sort((one, other) => other.at - one.at) : undefined,
-    lastLoadedAt: last && timeOf(last),
+    data: hasData ? [...workById.values()].sort((a, b) => b.at - a.at) : undefined,
+    lastLoadedAt: lastRecord && timeOf(lastRecord),
   };
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Part } from '@core/jobs/records';
-import { Card, Figures, Loaded, Screen, WaitingScreen } from '@/components/common';
+import { Card, Figures, Loaded, Notice, Screen, WaitingScreen } from '@/components/common';
 import { PartDrawingFrame } from '@/components/drawing';
 import { PartHistory, partLabel, PartWhereabouts } from '@/components/flow';
 import { useProjectName, useRecord } from '@/hooks';
@@ -13,29 +13,37 @@ const MEASURES = ['perimeter', 'area', 'netWeight'] as const;
 export function PartScreen({ route }: ScreenProps<'Part'>) {
   const { t } = useTranslation();
   const { partId } = route.params;
-  const record = useRecord('parts', partId);
-  const part = record.data;
-  const project = useProjectName(part?.projectId);
+  const partRecord = useRecord('parts', partId);
   const total = usePartTotal(partId);
-  if (!part) return <WaitingScreen title={t('common.screens.partQuery')} from={record} />;
+  const part = partRecord.data;
+  // Offline, the device may have only the total. That is enough to show queued work and its photo.
+  const partName = part ?? (partRecord.error && total.data);
+  const projectName = useProjectName(partName?.projectId);
+  if (!partName) return <WaitingScreen title={t('common.screens.partQuery')} from={partRecord} />;
 
-  const measures = MEASURES.map(name => ({
-    label: t(`common.${name}`),
-    value: partFigures(part)[name],
-  }));
   return (
     <Screen
-      title={partLabel(part, t)}
-      subtitle={project}
-      top={<PartDrawingFrame part={part} />}
-      strip={<Dimensions part={part} />}
+      title={partLabel(partName, t)}
+      subtitle={projectName}
+      top={part && <PartDrawingFrame part={part} />}
+      strip={part && <Dimensions part={part} />}
     >
-      <Card>
-        <Figures figures={measures} />
-      </Card>
+      {part ? <Measures part={part} /> : <Notice tone="info" text={t('flow.part.noRecord')} />}
       <Loaded from={total}>{data => <PartWhereabouts total={data} />}</Loaded>
       <PartHistory partId={partId} />
     </Screen>
+  );
+}
+
+function Measures({ part }: { part: Part }) {
+  const { t } = useTranslation();
+  const values = partFigures(part);
+  return (
+    <Card>
+      <Figures
+        figures={MEASURES.map(name => ({ label: t(`common.${name}`), value: values[name] }))}
+      />
+    </Card>
   );
 }
 

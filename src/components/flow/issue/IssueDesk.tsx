@@ -7,15 +7,17 @@ import {
   Button,
   ErrorNotice,
   NeedsNetwork,
+  Notice,
   PagedList,
   Screen,
   SelectField,
   Tabs,
 } from '@/components/common';
 import { useSheets } from '@/components/overlay';
-import { usePaged } from '@/hooks';
+import { usePaged, useQueued } from '@/hooks';
 import { useIssue, type Issue } from '@/hooks/useIssue';
 import { sentSlipsQuery } from '@/services/flowSources';
+import { isUnsent } from '@/services/queue';
 import { useOffline } from '@/stores';
 import { errorText } from '@/utils';
 import { SlipCard } from '../slip/SlipCard';
@@ -46,11 +48,14 @@ export function IssueDesk({ station, jobId, stationSwitch }: Props) {
       onSelect={setTab}
     />
   );
-  const holdsAny = Boolean(search.sought || issue.lines.data?.length);
-  const nothingHeld = {
+  const hasStock = Boolean(search.sought || issue.lines.data?.length);
+  const hasUnsentCut = useQueued('submitCutReport').some(
+    item => isUnsent(item) && (!jobId || item.input.jobId === jobId),
+  );
+  const emptyState = {
     icon: PackageOpen,
     title: t('flow.issue.empty'),
-    text: t(jobId ? 'flow.issue.jobIssued' : 'flow.issue.emptyHint'),
+    text: t(jobId && !hasUnsentCut ? 'flow.issue.jobIssued' : 'flow.issue.emptyHint'),
   };
 
   return (
@@ -59,7 +64,7 @@ export function IssueDesk({ station, jobId, stationSwitch }: Props) {
       title={t('common.screens.partIssue')}
       subtitle={station.name}
       action={stationSwitch}
-      footer={tab === 'stock' && holdsAny && <Submit issue={issue} station={station} />}
+      footer={tab === 'stock' && hasStock && <Submit issue={issue} station={station} />}
     >
       {tab === 'slips' ? (
         <SentSlips station={station} header={tabs} />
@@ -69,7 +74,8 @@ export function IssueDesk({ station, jobId, stationSwitch }: Props) {
           header={
             <>
               {tabs}
-              {holdsAny && (
+              {hasUnsentCut && <Notice tone="info" text={t('flow.issue.unsentCut')} />}
+              {hasStock && (
                 <SelectField
                   label={t('flow.issue.destination')}
                   choices={destinations}
@@ -83,7 +89,7 @@ export function IssueDesk({ station, jobId, stationSwitch }: Props) {
           renderItem={line => (
             <IssueLineCard line={line} onChange={qty => issue.setQty(line, qty)} />
           )}
-          empty={search.noMatch ?? nothingHeld}
+          empty={search.noMatch ?? emptyState}
         />
       )}
     </Screen>

@@ -4,9 +4,9 @@ import { usePaged } from '@/hooks';
 import { useStepWork } from '@/hooks/useStepWork';
 import { historyQueries } from '@/services/flowSources';
 import { formatDateTime } from '@/utils';
-import { cutEvents, slipEvents, stepEvent } from './events';
+import { buildStepEvent, cutEvents, slipEvents } from './events';
 
-/** Four paged lists as one, oldest first. */
+/** Merges the part's four paged lists into one list of events, oldest first. */
 function usePartEvents(partId: string) {
   const { t } = useTranslation();
   const queries = historyQueries(partId);
@@ -21,37 +21,37 @@ function usePartEvents(partId: string) {
     reports,
     inspections,
   ];
-  // Past the end of any list's page, the others alone would tell a history with holes.
-  const unfinished = lists.filter(list => list.hasMore);
-  const horizon = Math.min(...unfinished.map(list => list.lastLoadedAt ?? Infinity));
+  // Events after the earliest page end are withheld, because unloaded records may precede them.
+  const incompleteLists = lists.filter(list => list.hasMore);
+  const cutoffTime = Math.min(...incompleteLists.map(list => list.lastLoadedAt ?? Infinity));
 
   const events = [
     ...(cuts.data ?? []).flatMap(cut => cutEvents(cut, partId, t)),
     ...(slips.data ?? []).flatMap(slip => slipEvents(slip, partId, t)),
     ...[...(reports.data ?? []), ...(inspections.data ?? [])]
-      .filter(work => work.queued?.syncState !== 'failed')
-      .map(work => stepEvent(work, t)),
+      .filter(work => work.isRecorded || work.unsentItem?.syncState !== 'failed')
+      .map(work => buildStepEvent(work, t)),
   ];
   return {
-    events: events.filter(({ at }) => at <= horizon).sort((one, other) => one.at - other.at),
-    loading: lists.some(list => !list.data && !list.error),
-    partial: lists.some(list => list.error),
-    loadMore: unfinished.find(list => list.lastLoadedAt === horizon)?.loadMore,
+    events: events.filter(({ at }) => at <= cutoffTime).sort((a, b) => a.at - b.at),
+    isLoading: lists.some(list => !list.data && !list.error),
+    isPartial: lists.some(list => list.error),
+    loadMore: incompleteLists.find(list => list.lastLoadedAt === cutoffTime)?.loadMore,
   };
 }
 
 export function PartHistory({ partId }: { partId: string }) {
   const { t } = useTranslation();
-  const { events, loading, partial, loadMore } = usePartEvents(partId);
-  if (loading) return <Loading />;
+  const { events, isLoading, isPartial, loadMore } = usePartEvents(partId);
+  if (isLoading) return <Loading />;
 
   return (
     <Card title={t('flow.part.history')}>
-      {partial && <Notice tone="warning" text={t('flow.part.partialHistory')} />}
+      {isPartial && <Notice tone="warning" text={t('flow.part.partialHistory')} />}
       {events.length > 0 && (
         <Timeline entries={events.map(event => ({ ...event, time: formatDateTime(event.at) }))} />
       )}
-      {events.length === 0 && !partial && <Text quiet>{t('flow.part.noHistory')}</Text>}
+      {events.length === 0 && !isPartial && <Text quiet>{t('flow.part.noHistory')}</Text>}
       {loadMore && (
         <Button compact variant="secondary" label={t('flow.part.later')} onPress={loadMore} />
       )}

@@ -9,13 +9,13 @@ import type { TransferSlip } from '@core/flow/records';
 import { slipCounts } from '@core/flow/rules';
 import type { Instant } from '@core/shop/time';
 import { Inline, type TimelineEntry } from '@/components/common';
+import { SyncTag } from '@/components/offline/SyncTag';
 import type { StepWork } from '@/hooks/useStepWork';
 import { dotted } from '@/utils';
 import { describeVerdicts } from '../describeFlowWork';
 import { describeOutcome } from '../slip/describeOutcome';
 import { SLIP_LOOKS } from '../slip/looks';
 import { InspectionPhoto } from '../work/Photo';
-import { SyncTag } from '../work/SyncTag';
 
 type PartEvent = TimelineEntry & { at: Instant };
 
@@ -80,32 +80,30 @@ export function slipEvents(whole: TransferSlip, partId: string, t: TFunction): P
   return [issued, settled];
 }
 
-export function stepEvent(work: StepWork, t: TFunction): PartEvent {
-  const { id: key, at, by, input, queued } = work;
-  const unsynced = queued?.syncState === 'pending' && (
+export function buildStepEvent(work: StepWork, t: TFunction): PartEvent {
+  const { id: key, at, by, input, unsentItem } = work;
+  const syncTag = unsentItem && (
     <Inline>
-      <SyncTag work={work} />
+      <SyncTag items={[unsentItem]} />
     </Inline>
   );
   if ('qty' in input) {
     const detail = dotted(t('common.pieces', { count: input.qty }), by);
-    return { key, at, tone: 'violet', icon: Hammer, title: input.step, detail, extra: unsynced };
+    return { key, at, tone: 'violet', icon: Hammer, title: input.step, detail, extra: syncTag };
   }
 
-  const faultless = input.reworkQty + input.scrapQty === 0;
+  const allPassed = input.reworkQty + input.scrapQty === 0;
   const photoKey = 'photoKey' in input ? input.photoKey : null;
   return {
     key,
     at,
-    ...(faultless ? { tone: 'good', icon: ShieldCheck } : { tone: 'warning', icon: ShieldAlert }),
+    ...(allPassed ? { tone: 'good', icon: ShieldCheck } : { tone: 'warning', icon: ShieldAlert }),
     title: t('flow.history.inspected', { step: input.step }),
     detail: dotted(describeVerdicts(input, t), input.note, by),
     extra: (
       <>
-        {unsynced}
-        {photoKey || (unsynced && queued.hasPhoto) ? (
-          <InspectionPhoto id={key} photoKey={photoKey} />
-        ) : null}
+        {syncTag}
+        {photoKey || unsentItem?.hasPhoto ? <InspectionPhoto id={key} photoKey={photoKey} /> : null}
       </>
     ),
   };

@@ -13,16 +13,16 @@ import { SlipLineCard } from '../slip/SlipView';
 
 export function BySlip({ header }: { header: ReactNode }) {
   const { t } = useTranslation();
-  const { scan, scanner } = useScanner();
+  const { scanCode, scanner } = useScanner();
   const { text, setText, settled } = useSearch();
   const slipNo = slipNoTyped(settled);
-  const found = useSource(slipNo ? slipNumberedSource(slipNo) : null);
-  const [slip] = found.data ?? [];
-  const scanSlip = async () => setText((await scan(t('flow.scanSlip'))) ?? text);
+  const slips = useSource(slipNo ? slipNumberedSource(slipNo) : null);
+  const [slip] = slips.data ?? [];
+  const scanSlip = async () => setText((await scanCode(t('flow.scanSlip'))) ?? text);
 
   return (
     <PagedList
-      from={{ ...found, data: slipNo ? found.data?.flatMap(linesOf) : [] }}
+      from={{ ...slips, data: slipNo ? slips.data?.flatMap(linesOf) : [] }}
       header={
         <>
           {header}
@@ -39,7 +39,7 @@ export function BySlip({ header }: { header: ReactNode }) {
       renderItem={line => <SlipLineCard slip={slip} line={line} />}
       empty={{
         icon: Truck,
-        title: t(slipNo ? 'flow.receipt.unknownCode' : 'flow.query.askSlip'),
+        title: t(settled.trim() ? 'flow.receipt.unknownCode' : 'flow.query.askSlip'),
         text: t('flow.query.askSlipHint'),
       }}
     />

@@ -1,46 +1,39 @@
-import PackageCheck from 'lucide-react-native/icons/package-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { SlipLine, TransferSlip } from '@core/flow/records';
-import { slipCounts, whyNotAccept } from '@core/flow/rules';
-import {
-  Button,
-  CardList,
-  ErrorNotice,
-  Inline,
-  NeedsNetwork,
-  Screen,
-  Stepper,
-  Text,
-} from '@/components/common';
-import { useSheets } from '@/components/overlay';
-import { useCall, useLeaveGuard } from '@/hooks';
-import { newId } from '@/lib';
-import { useOffline } from '@/stores';
+import type { TransferSlip } from '@core/flow/records';
+import { whyNotAccept } from '@core/flow/rules';
+import { CardList, Screen, Stepper, Text } from '@/components/common';
+import { useLeaveGuard, useUser } from '@/hooks';
 import { errorText } from '@/utils';
 import { PartCard } from '../PartCard';
 import { linesOf } from './lines';
-import { SlipCourse } from './SlipHead';
+import { ReceiptActions } from './ReceiptActions';
+import { SlipCode, SlipCourse } from './SlipHead';
+import { WithdrawButton } from './WithdrawButton';
 
-/** An unsigned slip, for someone at the station that it is addressed to. */
+/** An unsigned slip, for a receiver at its destination station. */
 export function ReceiptForm({ slip }: { slip: TransferSlip }) {
   const { t } = useTranslation();
-  const [counted, setCounted] = useState<Record<string, number>>({});
-  const countOf = (line: SlipLine) => counted[line.partId] ?? line.qty;
-  const lines = slip.lines.map(line => ({ ...line, acceptedQty: countOf(line) }));
+  // A user with both roles can issue to their own station, and keeps the issuer's actions.
+  const isIssuer = useUser().id === slip.issuedBy;
+  const [qtyByPartId, setQtyByPartId] = useState<Record<string, number>>({});
+  const lines = linesOf(slip).map(line => ({
+    ...line,
+    acceptedQty: qtyByPartId[line.partId] ?? line.qty,
+  }));
   useLeaveGuard(lines.some(line => line.acceptedQty !== line.qty));
 
-  function renderLine(line: SlipLine & { id: string }) {
-    const obstacle = whyNotAccept(line, countOf(line));
+  function renderLine(line: (typeof lines)[number]) {
+    const refusal = whyNotAccept(line, line.acceptedQty);
     return (
       <PartCard part={line}>
         <Stepper
           label={t('flow.receipt.acceptOf', { count: line.qty })}
           of={line.partNo}
-          value={countOf(line)}
+          value={line.acceptedQty}
           max={line.qty}
-          error={obstacle ? errorText(obstacle) : undefined}
-          onChange={qty => setCounted({ ...counted, [line.partId]: qty })}
+          error={refusal ? errorText(refusal) : undefined}
+          onChange={qty => setQtyByPartId({ ...qtyByPartId, [line.partId]: qty })}
         />
       </PartCard>
     );
@@ -51,87 +44,20 @@ export function ReceiptForm({ slip }: { slip: TransferSlip }) {
       fixed
       title={slip.slipNo}
       subtitle={t('flow.slip.title')}
-      footer={<Signing slip={slip} lines={lines} />}
+      footer={<ReceiptActions slip={slip} lines={lines} />}
     >
       <CardList
-        items={linesOf(slip)}
+        items={lines}
         header={
           <>
+            {isIssuer && <SlipCode slipNo={slip.slipNo} />}
             <SlipCourse slip={slip} />
             <Text quiet>{t('flow.receipt.countHint')}</Text>
           </>
         }
         renderItem={renderLine}
+        footer={isIssuer && <WithdrawButton slip={slip} />}
       />
     </Screen>
-  );
-}
-
-interface SigningProps {
-  slip: TransferSlip;
-  lines: (SlipLine & { acceptedQty: number })[];
-}
-
-function Signing({ slip, lines }: SigningProps) {
-  const { t } = useTranslation();
-  const { ask, confirm, toast } = useSheets();
-  const offline = useOffline();
-  const [id] = useState(newId);
-  const receipt = useCall('receiveParts');
-  const { issued, accepted } = slipCounts({ ...slip, lines });
-  const willReturn = (count: number) =>
-    t('flow.slip.willReturn', { count, station: slip.fromStationName });
-
-  const reject = () =>
-    ask({
-      title: t('flow.receipt.rejectTitle', { slipNo: slip.slipNo }),
-      message: willReturn(issued),
-      label: t('common.reason'),
-      whenEmpty: t('refusals.slipRejectNeedsReason'),
-      accept: t('flow.receipt.rejectSlip'),
-      onSubmit(rejectReason) {
-        const none = lines.map(({ partId }) => ({ partId, acceptedQty: 0 }));
-        return receipt.mutateAsync({ id, slipId: slip.id, lines: none, rejectReason });
-      },
-    });
-
-  async function accept() {
-    const obstacle = lines.map(line => whyNotAccept(line, line.acceptedQty)).find(Boolean);
-    if (obstacle) return toast(errorText(obstacle));
-    if (accepted === 0) return reject();
-    const agreed =
-      accepted === issued ||
-      (await confirm({
-        title: t('flow.receipt.acceptSomeTitle', { accepted, issued }),
-        message: willReturn(issued - accepted),
-        accept: t('flow.receipt.accept'),
-      }));
-    if (agreed) receipt.mutate({ id, slipId: slip.id, lines, rejectReason: null });
-  }
-
-  return (
-    <>
-      {offline ? <NeedsNetwork /> : <ErrorNotice error={receipt.error} />}
-      <Inline>
-        <Button
-          label={t('flow.receipt.reject')}
-          variant="danger"
-          disabled={offline || receipt.isPending}
-          onPress={reject}
-        />
-        <Button
-          fill
-          label={
-            accepted === issued
-              ? t('flow.receipt.acceptAll')
-              : t('flow.receipt.acceptSome', { accepted, issued })
-          }
-          icon={PackageCheck}
-          disabled={offline}
-          busy={receipt.isPending}
-          onPress={accept}
-        />
-      </Inline>
-    </>
   );
 }

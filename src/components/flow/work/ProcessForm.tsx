@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { leftToReport, whyNotReport } from '@core/flow/steps';
-import { Button, Card, Stepper } from '@/components/common';
-import { useCompany, useQueue, useQueued, useUser } from '@/hooks';
+import { heldAt } from '@core/flow/stock';
+import { Card, Loaded, Notice, Stepper, Text } from '@/components/common';
+import { useCompany, useQueued, useUser } from '@/hooks';
 import { useStepForm } from '@/hooks/useStepForm';
 import { serverNow } from '@/stores';
-import { errorText } from '@/utils';
+import { dotted, errorText } from '@/utils';
 import { PartCard } from '../PartCard';
 import { partLabel } from '../partLabel';
 import { StepChips } from './StepChips';
@@ -13,44 +14,56 @@ import { StepFormScreen, type StepFormProps } from './StepFormScreen';
 export function ProcessForm({ id, total, edited }: StepFormProps<'submitProcessReport'>) {
   const { t } = useTranslation();
   const user = useUser();
-  const queue = useQueue();
-  const steps = useCompany().data?.processSteps ?? [];
-  // A welder reports welding all day.
-  const lastStep = useQueued('submitProcessReport').at(-1)?.input.step;
+  const company = useCompany();
+  const steps = company.data?.processSteps ?? [];
+  // A user mostly reports the same step, so the previous one is the default.
+  const previousStep = useQueued('submitProcessReport').at(-1)?.input.step;
 
   const form = useStepForm({
-    initial: { step: edited?.input.step ?? lastStep ?? '', qty: edited?.input.qty ?? 0 },
-    check(report) {
+    initialValues: { step: edited?.input.step ?? previousStep ?? '', qty: edited?.input.qty ?? 0 },
+    validateValues(report) {
       if (!steps.includes(report.step)) return ['step', t('flow.work.chooseStep')];
       if (report.qty === 0) return ['qty', t('flow.report.atLeastOne')];
-      const obstacle = whyNotReport(total, report);
-      return obstacle && ['qty', errorText(obstacle)];
+      const refusal = whyNotReport(total, report);
+      return refusal && ['qty', errorText(refusal)];
     },
-    save(report) {
+    buildWork(report) {
       const reportedAt = edited?.input.reportedAt ?? serverNow();
       const input = { id, authorId: user.id, partId: total.id, ...report, reportedAt };
-      return queue.save({ call: 'submitProcessReport', input, subject: partLabel(total, t) });
+      return { call: 'submitProcessReport', input, subject: partLabel(total, t) };
     },
   });
-  const quantity = form.field('qty');
-  const left = leftToReport(total, form.values.step);
+  const { step } = form.values;
 
   return (
-    <StepFormScreen title={t('common.screens.processReport')} form={form}>
+    <StepFormScreen
+      title={t('common.screens.processReport')}
+      partId={total.id}
+      refusal={edited?.refusal}
+      canSubmit={steps.length > 0}
+      form={form}
+    >
       <PartCard part={total}>
-        <StepChips steps={steps} {...form.field('step')} />
-      </PartCard>
-      {steps.includes(form.values.step) && (
-        <Card title={form.values.step} aside={t('flow.report.left', { count: left })}>
-          <Stepper label={t('flow.quantity')} max={left} {...quantity} />
-          {left > 0 && (
-            <Button
-              compact
-              variant="secondary"
-              label={t('flow.all', { count: left })}
-              onPress={() => quantity.onChange(left)}
-            />
+        <Text quiet>
+          {dotted(
+            t('flow.issue.held', { count: heldAt(total, user.stationId) }),
+            t('flow.part.cut', { count: total.goodQty }),
           )}
+        </Text>
+        {steps.length > 0 && <StepChips steps={steps} {...form.getFieldProps('step')} />}
+      </PartCard>
+      {steps.length === 0 && (
+        <Loaded from={company}>
+          {() => <Notice tone="info" text={t('flow.report.noCompanySteps')} />}
+        </Loaded>
+      )}
+      {steps.includes(step) && (
+        <Card title={step} aside={t('flow.report.left', { count: leftToReport(total, step) })}>
+          <Stepper
+            label={t('flow.quantity')}
+            max={leftToReport(total, step)}
+            {...form.getFieldProps('qty')}
+          />
         </Card>
       )}
     </StepFormScreen>

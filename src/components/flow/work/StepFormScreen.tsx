@@ -1,12 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import Shapes from 'lucide-react-native/icons/shapes';
 import { useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PartTotal } from '@core/flow/records';
-import { Button, ErrorNotice, Screen, WaitingScreen } from '@/components/common';
+import {
+  Button,
+  ErrorNotice,
+  FieldError,
+  IconButton,
+  Notice,
+  Screen,
+  WaitingScreen,
+} from '@/components/common';
 import { useQueued } from '@/hooks';
 import { usePartTotal } from '@/hooks/usePartTotal';
 import type { StepCall } from '@/hooks/useStepWork';
 import { newId } from '@/lib';
 import type { QueueItem } from '@/services/queue';
+import { refusalText } from '@/utils';
 
 export interface StepFormProps<Call extends StepCall> {
   id: string;
@@ -41,22 +52,42 @@ export function OpenStepForm<Call extends StepCall>({
 
 interface ScreenProps {
   title: string;
-  form: { submit(): void; saving: boolean; error: Error | null };
+  partId: string;
+  /** Why the server refused the queue item that is being edited. */
+  refusal?: QueueItem['refusal'];
+  /** False if there is no step to select. `children` must then say why. */
+  canSubmit: boolean;
+  form: {
+    submitForm(): void;
+    isSaving: boolean;
+    saveError: Error | null;
+    validationMessage?: string;
+  };
   children: ReactNode;
 }
 
-export function StepFormScreen({ title, form, children }: ScreenProps) {
+export function StepFormScreen({ title, partId, refusal, canSubmit, form, children }: ScreenProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openPart = () => navigation.navigate('Part', { partId });
   return (
     <Screen
       title={title}
+      action={<IconButton icon={Shapes} label={t('flow.work.viewPart')} onPress={openPart} />}
       footer={
-        <>
-          <ErrorNotice error={form.error} />
-          <Button label={t('common.submit')} busy={form.saving} onPress={form.submit} />
-        </>
+        canSubmit && (
+          <>
+            {/* The invalid field may be scrolled out of view. */}
+            <FieldError error={form.validationMessage} />
+            <ErrorNotice error={form.saveError} />
+            <Button label={t('common.submit')} busy={form.isSaving} onPress={form.submitForm} />
+          </>
+        )
       }
     >
+      {refusal && (
+        <Notice tone="warning" title={t('flow.work.refused')} text={refusalText(refusal)} />
+      )}
       {children}
     </Screen>
   );

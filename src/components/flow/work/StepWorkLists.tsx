@@ -1,21 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PartTotal } from '@core/flow/records';
 import type { Query } from '@core/query';
-import { Card, FieldError, PagedList, Screen, Stack, Tabs, Text } from '@/components/common';
+import { PagedList, Screen, Tabs } from '@/components/common';
 import { usePaged, useQueueItems } from '@/hooks';
-import { useStepWork, type StepWork, type StepWorkQuery } from '@/hooks/useStepWork';
+import { useStepWork, type StepWorkQuery } from '@/hooks/useStepWork';
 import { cutPartsQuery } from '@/services/flowSources';
-import { isEditable } from '@/services/queue';
 import { withQueuedSteps } from '@/services/queuedTotal';
-import { dotted, formatDateTime, refusalText } from '@/utils';
-import { describeFlowWork } from '../describeFlowWork';
 import { PartCard } from '../PartCard';
-import { partLabel } from '../partLabel';
 import { usePartSearch } from '../usePartSearch';
-import { SyncTag } from './SyncTag';
+import { StepWorkCard } from './StepWorkCard';
 
 const TABS = ['parts', 'own'] as const;
 
@@ -27,7 +22,7 @@ interface Props {
   parts: Query<'partTotals'>;
   renderPart(total: PartTotal): ReactNode;
   own: StepWorkQuery;
-  openForm(on: { partId: string } | { queuedId: string }): void;
+  openForm(params: { partId: string }): void;
 }
 
 /** The parts that a user can report or inspect, and what they have submitted. */
@@ -67,29 +62,13 @@ function Parts({ kind, icon, parts, renderPart, openForm, header }: Props & { he
   );
 }
 
-function OwnWork({ kind, icon, own, openForm, header }: Props & { header: ReactNode }) {
+function OwnWork({ kind, icon, own, header }: Props & { header: ReactNode }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const open = ({ id, input, queued }: StepWork) =>
-    queued && isEditable(queued)
-      ? openForm({ queuedId: id })
-      : navigation.navigate('Part', { partId: input.partId });
-
   return (
     <PagedList
       from={useStepWork(own)}
       header={header}
-      renderItem={work => (
-        <Card title={partLabel(work, t)} aside={<SyncTag work={work} />} onPress={() => open(work)}>
-          <Stack gap="xs">
-            <Text variant="strong">{describeFlowWork(work, t)}</Text>
-            <Text quiet>
-              {dotted(formatDateTime(work.at), 'note' in work.input && work.input.note)}
-            </Text>
-            {work.queued?.refusal && <FieldError error={refusalText(work.queued.refusal)} />}
-          </Stack>
-        </Card>
-      )}
+      renderItem={work => <StepWorkCard work={work} />}
       empty={{ icon, title: t(`flow.${kind}.noneOwn`), text: t(`flow.${kind}.noneOwnHint`) }}
     />
   );
