@@ -35,7 +35,7 @@ export type Tone = keyof typeof tones;
 const FIRST_PART_COLORS = ['#6EA8FE', '#5FD3A8', '#F5A07A', '#F2C14E', '#C792EA', '#F78FB3'];
 const GOLDEN_ANGLE = 137.508;
 
-/** A part number's colour, by its place in the job's list. Neighbours are always far apart in hue. */
+/** The colour of the part at index `order` of a job's list. Adjacent indexes differ widely in hue. */
 export const partColor = (order: number) =>
   FIRST_PART_COLORS[order] ??
-  `hsl(${Math.round((order * GOLDEN_ANGLE + 80) % 360)}, 70%, ${58 + (order % 3) * 8}%)`;
+  `hsl(${Math.round((order * GOLDEN_ANGLE + 80) % 360)}, 70%, ${68 + (order % 3) * 6}%)`;

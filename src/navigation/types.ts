@@ -12,7 +12,7 @@ export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Jobs: undefined;
   Job: { jobId: string };
-  Drawing: { jobId: string; partId?: string };
+  Drawing: { jobId: string; partId?: string; pieceIndex?: number };
   PartDrawing: { partId: string };
   DataTransfer: { jobId: string } & Editing;
   Dispatch: { jobId: string };
