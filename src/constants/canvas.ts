@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 /** What is drawn over a nest. Each stands clear of the plate and of the dimmed parts. */
 export const inks = {
   mark: '#7DE3F4',
@@ -9,3 +11,6 @@ export const inks = {
   xAxis: '#FF7B7B',
   yAxis: '#6FE39A',
 } as const;
+
+/** Makes a browser keep the view as a bitmap, as phones do, and not repaint it on each frame. */
+export const COMPOSITED = Platform.select({ web: { willChange: 'transform' } });

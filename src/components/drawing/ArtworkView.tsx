@@ -28,12 +28,13 @@ export function ArtworkView({ artwork, viewer, name, onDamaged, ...frame }: Prop
   );
   return (
     <Stage
-      // Turning the plate or the phone starts again from the whole drawing.
-      key={`${turned} ${frame.width}`}
+      // Turning changes the camera's coordinate system, so the stage restarts at the fitted view.
+      key={String(turned)}
       {...frame}
       {...viewer.stageProps}
       bounds={bounds}
       label={t('drawing.of', { name })}
+      hasMinimap={!frame.inPage && artwork.plate !== null}
       paint={picture ? undefined : paint}
     >
       {picture && (

@@ -6,7 +6,7 @@ import { IconButton, Inline, layout } from '@/components/common';
 import { colors, space } from '@/constants';
 import type { Artwork, ArtworkLoad } from '@/hooks/useArtwork';
 import { ArtworkView } from './ArtworkView';
-import type { Size } from './geometry/camera';
+import { NO_INSETS, type Size } from './geometry/camera';
 import { Pending } from './Pending';
 import { useSize } from './stage/useSize';
 import { FocusPanel } from './tools/FocusPanel';
@@ -15,28 +15,34 @@ import { useViewer } from './useViewer';
 
 /** The common plate, twice as long as it is wide, fills the frame. */
 const HEIGHT_TO_WIDTH = 0.545;
-const TALLEST = 340;
+const MAX_HEIGHT = 340;
+/** A zoomed drawing takes every drag, so in landscape some of the page must remain to scroll by. */
+const MAX_WINDOW_FRACTION = 0.45;
 const ON_CANVAS = { color: colors.onDark, background: colors.canvasBar };
 
 interface Props {
   name: string;
   from: ArtworkLoad;
   lines: PartLine[];
-  /** With the line that is lit, if one is. */
-  onOpen(line?: PartLine): void;
+  /** `selected` identifies the highlighted piece, if it has a part number. */
+  onOpen(selected?: { partId: string; pieceIndex: number }): void;
 }
 
 function LiveFrame({ artwork, size, ...props }: Props & { artwork: Artwork; size: Size }) {
   const { name, from, lines, onOpen } = props;
   const { t } = useTranslation();
   const viewer = useViewer(artwork);
-  const lit = viewer.focus?.tool === 'part' ? viewer.focus.part : null;
+  const { focus } = viewer;
+  const selected =
+    focus?.tool === 'part' && focus.part !== null
+      ? { partId: lines[focus.part].part.id, pieceIndex: focus.pieceIndex }
+      : undefined;
   return (
     <>
       <View style={{ height: size.height }}>
         <ArtworkView
           inPage
-          {...{ artwork, viewer, name, ...size, top: 0, bottom: 0 }}
+          {...{ artwork, viewer, name, ...size, ...NO_INSETS }}
           onDamaged={from.onDamaged}
         />
         <Inline style={styles.buttons}>
@@ -45,18 +51,18 @@ function LiveFrame({ artwork, size, ...props }: Props & { artwork: Artwork; size
               {...ON_CANVAS}
               icon={Scan}
               label={t('drawing.tools.fit')}
-              onPress={viewer.fit}
+              onPress={viewer.fitDrawing}
             />
           )}
           <IconButton
             {...ON_CANVAS}
             icon={Maximize}
             label={t('drawing.open')}
-            onPress={() => onOpen(lit === null ? undefined : lines[lit])}
+            onPress={() => onOpen(selected)}
           />
         </Inline>
       </View>
-      {viewer.focus && (
+      {focus && (
         <View style={[layout.column, styles.card]}>
           <FocusPanel drawing={artwork} lines={lines} viewer={viewer} />
         </View>
@@ -68,8 +74,11 @@ function LiveFrame({ artwork, size, ...props }: Props & { artwork: Artwork; size
 /** A drawing from edge to edge at the top of a page. It zooms in place, and opens full screen. */
 export function DrawingFrame(props: Props) {
   const { from } = props;
-  const [{ width }, onLayout] = useSize(useWindowDimensions());
-  const height = Math.min(TALLEST, Math.round(width * HEIGHT_TO_WIDTH));
+  const windowSize = useWindowDimensions();
+  const [{ width }, onLayout] = useSize(windowSize);
+  const height = Math.round(
+    Math.min(width * HEIGHT_TO_WIDTH, windowSize.height * MAX_WINDOW_FRACTION, MAX_HEIGHT),
+  );
   return (
     <View onLayout={onLayout} style={[styles.frame, { minHeight: height }]}>
       {from.data ? (

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '@/components/common';
 import { colors } from '@/constants';
@@ -17,44 +17,55 @@ import { TitleBar, type TitleProps } from './tools/TitleBar';
 import { ToolBar } from './tools/ToolBar';
 import { useViewer } from './useViewer';
 
+/** In a landscape window lower than this, a card along the bottom would cover the whole drawing. */
+const MIN_HEIGHT_FOR_BOTTOM_CARD = 520;
+const SIDE_CARD_WIDTH = 330;
+
 interface Props extends TitleProps {
   from: ArtworkLoad;
   lines: PartLine[];
-  /** The part to fly to on opening. */
+  /** The part to select on opening, and the index among its pieces. */
   partId?: string;
+  pieceIndex?: number;
 }
 
 function LiveViewer({ artwork, size, ...props }: Props & { artwork: Artwork; size: Size }) {
-  const { from, lines, partId, ...title } = props;
+  const { from, lines, partId, pieceIndex, ...titleProps } = props;
   const viewer = useViewer(artwork);
   const insets = useSafeAreaInsets();
-  const [dock, onDockLayout] = useSize({ width: size.width, height: BAR_HEIGHT + insets.bottom });
+  const toolBarHeight = BAR_HEIGHT + insets.bottom;
+  const [footer, onFooterLayout] = useSize({ width: size.width, height: toolBarHeight });
+  const hasSideCard = size.height < Math.min(size.width, MIN_HEIGHT_FOR_BOTTOM_CARD);
 
-  const find = (order: number) => viewer.show(selectPart(order, artwork));
-  const findById = useEffectEvent((id: string | undefined) => {
-    const order = lines.findIndex(({ part }) => part.id === id);
-    if (order >= 0) find(order);
+  const selectInitialPart = useEffectEvent(() => {
+    const lineIndex = lines.findIndex(({ part }) => part.id === partId);
+    if (lineIndex >= 0) viewer.setFocus(selectPart(lineIndex, artwork, pieceIndex));
   });
-  useEffect(() => findById(partId), [partId]);
+  useEffect(() => selectInitialPart(), [partId, pieceIndex]);
+  const selectLine = (lineIndex: number) => viewer.setFocus(selectPart(lineIndex, artwork));
 
   return (
     <>
       <ArtworkView
         {...{ artwork, viewer, ...size }}
-        name={title.title}
+        name={titleProps.title}
         inPage={false}
         top={BAR_HEIGHT + insets.top}
-        bottom={dock.height}
+        right={hasSideCard && viewer.focus ? SIDE_CARD_WIDTH + insets.right : 0}
+        bottom={hasSideCard ? toolBarHeight : footer.height}
         onDamaged={from.onDamaged}
       />
       <TitleBar
-        {...title}
-        action={lines.length > 1 && <PartFinder lines={lines} onPick={find} />}
+        {...titleProps}
+        action={lines.length > 1 && <PartFinder lines={lines} onPick={selectLine} />}
       />
-      <View onLayout={onDockLayout} style={styles.passThrough}>
-        <View style={[layout.column, styles.passThrough]}>
+      <View onLayout={onFooterLayout} style={styles.footer}>
+        <ScrollView
+          bounces={false}
+          style={hasSideCard ? [styles.sideCard, { marginRight: insets.right }] : layout.column}
+        >
           <FocusPanel drawing={artwork} lines={lines} viewer={viewer} />
-        </View>
+        </ScrollView>
         <ToolBar artwork={artwork} viewer={viewer} />
       </View>
     </>
@@ -81,5 +92,6 @@ export function FullViewer(props: Props) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, justifyContent: 'space-between', backgroundColor: colors.canvas },
-  passThrough: { pointerEvents: 'box-none' },
+  footer: { flexShrink: 1, pointerEvents: 'box-none' },
+  sideCard: { alignSelf: 'flex-end', width: SIDE_CARD_WIDTH },
 });

@@ -6,7 +6,7 @@ import { decodeDrawing } from '@core/drawing/codec';
 import type { Drawing } from '@core/drawing/types';
 import type { NestingJob } from '@core/jobs/records';
 import { colors, space } from '@/constants';
-import { cameraOn, type Size } from './geometry/camera';
+import { fitCamera, NO_INSETS, type Size } from './geometry/camera';
 import { flipBox, lensOf } from './geometry/lens';
 import { Canvas } from './layers/Canvas';
 import { Plate } from './layers/Plate';
@@ -26,8 +26,8 @@ function decodeThumbnail(base64: string | null): Drawing | null {
 
 const Still = memo(({ drawing, size }: { drawing: Drawing; size: Size }) => {
   const small = size.width < SMALL;
-  const frame = { ...size, top: 0, bottom: 0 };
-  const camera = cameraOn(flipBox(drawing.bounds, false), frame, small ? space.xs : space.sm);
+  const frame = { ...size, ...NO_INSETS };
+  const camera = fitCamera(flipBox(drawing.bounds, false), frame, small ? space.xs : space.sm);
   return (
     <Canvas size={size}>
       <Plate drawing={drawing} lens={lensOf(camera, size, false)} pen={small ? 0.6 : 1} />

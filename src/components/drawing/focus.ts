@@ -9,7 +9,7 @@ export interface Selection {
   part: number | null;
   /** Empty for a part that is listed but not drawn. */
   pieces: Piece[];
-  at: number;
+  pieceIndex: number;
 }
 
 /** What the user is looking into. It is one thing at a time, so that one card covers the drawing. */
@@ -23,11 +23,11 @@ export type Focus =
 export const ALL_LAYERS = { labels: true, marks: true, bends: true };
 export type Layers = typeof ALL_LAYERS;
 
-export const selectPart = (part: number, drawing: Drawing): Selection => ({
+export const selectPart = (part: number, drawing: Drawing, pieceIndex = 0): Selection => ({
   tool: 'part',
   part,
   pieces: drawing.pieces.filter(piece => piece.part === part),
-  at: 0,
+  pieceIndex,
 });
 
 function selectPiece(piece: Piece, drawing: Drawing): Selection {
@@ -36,16 +36,24 @@ function selectPiece(piece: Piece, drawing: Drawing): Selection {
   const pieces = drawing.pieces.filter(
     other => other.part === part && (part !== null || other.shape === shape),
   );
-  return { tool: 'part', part, pieces, at: pieces.indexOf(piece) };
+  return { tool: 'part', part, pieces, pieceIndex: pieces.indexOf(piece) };
 }
 
-export function focusAfterTap(focus: Focus, tap: Tap, drawing: Drawing, layers: Layers): Focus {
+export const getSelectedPiece = (focus: Focus): Piece | undefined =>
+  focus?.tool === 'part' ? focus.pieces[focus.pieceIndex] : undefined;
+
+/** The focus that results from `tap`. */
+export function applyTap(focus: Focus, tap: Tap, drawing: Drawing, layers: Layers): Focus {
   if (focus?.tool === 'cutPath') return { ...focus, step: cutAt(tap, drawing) ?? focus.step };
   if (focus?.tool === 'measure') {
-    const shown = (['marks', 'bends'] as const).filter(layer => layers[layer]);
-    const end = snapAt(tap, drawing, [drawing.strays, ...shown.map(layer => drawing[layer])]);
+    const visibleLayers = (['marks', 'bends'] as const).filter(layer => layers[layer]);
+    const end = snapAt(tap, drawing, [
+      drawing.strays,
+      ...visibleLayers.map(layer => drawing[layer]),
+    ]);
     return { ...focus, ends: focus.ends.length === 1 ? [...focus.ends, end] : [end] };
   }
   const piece = pieceAt(tap, drawing);
-  return piece && selectPiece(piece, drawing);
+  // A full plate has no empty area to tap, so tapping the selected piece also clears the selection.
+  return piece && piece !== getSelectedPiece(focus) ? selectPiece(piece, drawing) : null;
 }

@@ -1,18 +1,17 @@
 import { useCallback, useRef, useState } from 'react';
-import { boxAround } from '@core/drawing/boxes';
 import type { Drawing } from '@core/drawing/types';
-import { ALL_LAYERS, focusAfterTap, type Focus } from './focus';
+import { ALL_LAYERS, applyTap, getSelectedPiece, type Focus } from './focus';
 import { pierceOf } from './geometry/cuts';
 import { boxOnPlate } from './geometry/nearby';
 import type { Tap } from './geometry/pick';
-import type { StageHandle } from './stage/Stage';
+import type { StageHandle } from './stage/useFraming';
 
 export type Viewer = ReturnType<typeof useViewer>;
 
-/** What the user has chosen to see of a drawing, and the ways to change it. */
+/** The viewer's state for one drawing, and the actions that change it. */
 export function useViewer(drawing: Drawing) {
   const stage = useRef<StageHandle>(null);
-  const [{ focus }, setFocus] = useState<{ focus: Focus; beforeTap: Focus }>({
+  const [{ focus }, setFocusState] = useState<{ focus: Focus; beforeTap: Focus }>({
     focus: null,
     beforeTap: null,
   });
@@ -20,38 +19,41 @@ export function useViewer(drawing: Drawing) {
   const [turned, setTurned] = useState(false);
   const [zoomedIn, onZoomed] = useState(false);
 
-  /** A tap leaves the view where it is. Any other choice brings its subject into view. */
-  function show(next: Focus) {
-    setFocus({ focus: next, beforeTap: next });
-    if (next?.tool === 'cutPath') {
-      stage.current?.reveal(boxAround([pierceOf(drawing.cuts[next.step - 1], drawing)]));
+  /** Also moves the camera to the selected piece, or to the pierce of a changed cut path step. */
+  function setFocus(next: Focus) {
+    setFocusState({ focus: next, beforeTap: next });
+    if (next?.tool === 'cutPath' && focus?.tool === 'cutPath') {
+      stage.current?.revealPoint(pierceOf(drawing.cuts[next.step - 1], drawing));
     }
-    const piece = next?.tool === 'part' && next.pieces[next.at];
-    if (piece) stage.current?.flyTo(boxOnPlate(drawing.shapes[piece.shape].outline, piece));
+    const piece = getSelectedPiece(next);
+    if (piece) stage.current?.focusBox(boxOnPlate(drawing.shapes[piece.shape].outline, piece));
   }
 
   const onTap = useCallback(
-    (tap: Tap) =>
-      setFocus(now => ({
-        focus: focusAfterTap(now.focus, tap, drawing, layers),
-        beforeTap: now.focus,
-      })),
+    (tap: Tap) => {
+      setFocusState(current => ({
+        focus: applyTap(current.focus, tap, drawing, layers),
+        beforeTap: current.focus,
+      }));
+      // Moves the camera only if the card that this tap opens covers the tapped point.
+      stage.current?.revealPoint(tap);
+    },
     [drawing, layers],
   );
-  const onTapTakenBack = useCallback(
-    () => setFocus(({ beforeTap }) => ({ focus: beforeTap, beforeTap })),
+  const onTapUndo = useCallback(
+    () => setFocusState(({ beforeTap }) => ({ focus: beforeTap, beforeTap })),
     [],
   );
 
   return {
     focus,
-    show,
+    setFocus,
     layers,
     setLayers,
     turned,
-    turn: () => setTurned(!turned),
+    turnDrawing: () => setTurned(!turned),
     zoomedIn,
-    fit: () => stage.current?.fit(),
-    stageProps: { ref: stage, turned, zoomedIn, onZoomed, onTap, onTapTakenBack },
+    fitDrawing: () => stage.current?.fitDrawing(),
+    stageProps: { ref: stage, turned, zoomedIn, onZoomed, onTap, onTapUndo },
   };
 }

@@ -36,7 +36,13 @@ export const drawing = {
     alongX: 'Along X',
     alongY: 'Along Y',
   },
-  snaps: { corner: 'a corner', centre: 'a centre', edge: 'an edge', free: 'a free point' },
+  snaps: {
+    corner: 'a corner',
+    centre: 'a centre',
+    circle: 'a centre (Ø{{diameter}})',
+    edge: 'an edge',
+    free: 'a free point',
+  },
   trouble: {
     title: 'Could not show the drawing',
     damaged: 'It is damaged, or needs a newer Torchside. Retry fetches it again.',

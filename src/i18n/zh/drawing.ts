@@ -38,7 +38,13 @@ export const drawing: typeof english = {
     alongX: 'X 向',
     alongY: 'Y 向',
   },
-  snaps: { corner: '角点', centre: '圆心', edge: '边线', free: '任意点' },
+  snaps: {
+    corner: '角点',
+    centre: '圆心',
+    circle: '圆心（Ø{{diameter}}）',
+    edge: '边线',
+    free: '任意点',
+  },
   trouble: {
     title: '无法显示图纸',
     damaged: '图纸已损坏，或需要更新 Torchside。重试会重新下载。',

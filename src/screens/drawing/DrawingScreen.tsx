@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { WaitingScreen } from '@/components/common';
-import { FullViewer } from '@/components/drawing';
+import { FullViewer, useKeepAwake } from '@/components/drawing';
 import { useJob } from '@/hooks';
 import { useJobArtwork } from '@/hooks/useArtwork';
 import type { ScreenProps } from '@/navigation/types';
@@ -10,6 +10,7 @@ import { useClose } from './useClose';
 export function DrawingScreen({ route }: ScreenProps<'Drawing'>) {
   const { t } = useTranslation();
   const close = useClose();
+  useKeepAwake();
   const view = useJob(route.params.jobId);
   const artwork = useJobArtwork(view.data?.job);
   if (!view.data) return <WaitingScreen title={t('drawing.title')} from={view} />;
@@ -22,6 +23,7 @@ export function DrawingScreen({ route }: ScreenProps<'Drawing'>) {
       from={artwork}
       lines={lines}
       partId={route.params.partId}
+      pieceIndex={route.params.pieceIndex}
       onClose={close}
     />
   );

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { WaitingScreen } from '@/components/common';
-import { FullViewer } from '@/components/drawing';
+import { FullViewer, useKeepAwake } from '@/components/drawing';
 import { useRecord } from '@/hooks';
 import { usePartArtwork } from '@/hooks/useArtwork';
 import type { ScreenProps } from '@/navigation/types';
@@ -10,6 +10,7 @@ import { useClose } from './useClose';
 export function PartDrawingScreen({ route }: ScreenProps<'PartDrawing'>) {
   const { t } = useTranslation();
   const close = useClose();
+  useKeepAwake();
   const record = useRecord('parts', route.params.partId);
   const part = record.data;
   const artwork = usePartArtwork(part);

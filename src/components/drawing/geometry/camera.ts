@@ -1,8 +1,9 @@
+import { centreOf, heightOf, widthOf } from '@core/drawing/boxes';
 import type { Box, Point } from '@core/drawing/types';
 
 /**
- * The place at the middle of the frame, with Y down, and how near it is seen. Moving all three
- * numbers evenly from one camera to another zooms about a fixed point, which a scale would not do.
+ * The drawing coordinates at the centre of the frame, with Y down, and the inverse scale. Linear
+ * interpolation of these three values zooms about a fixed point; interpolating the scale would not.
  */
 export interface Camera extends Point {
   mmPerPoint: number;
@@ -13,45 +14,40 @@ export interface Size {
   height: number;
 }
 
-/** Where a drawing is shown. Bars and cards cover `top` and `bottom` points of it. */
+/** The stage's size, and the insets that bars and cards cover, in points. The rest is the viewport. */
 export interface Frame extends Size {
   top: number;
+  right: number;
   bottom: number;
 }
 
-/** All that limits a camera. */
+/** The constraints on a camera. */
 export interface Range {
   bounds: Box;
   frame: Frame;
   fitted: Camera;
-  /** The least `mmPerPoint`. */
-  nearest: number;
+  minMmPerPoint: number;
 }
 
-/** A 5 mm hole is then 200 points wide. */
-const NEAREST = 1 / 40;
-const LEAST_ZOOM = 4;
-/** A pinch may go this far beyond the fitted view, and springs back. */
-const GIVE = 1.4;
+export const NO_INSETS = { top: 0, right: 0, bottom: 0 };
 
-/** Shows the whole box in the uncovered part of the frame, with a margin in points. */
-export function cameraOn(box: Box, frame: Frame, margin: number): Camera {
-  const width = Math.max(1, frame.width - 2 * margin);
-  const height = Math.max(1, frame.height - frame.top - frame.bottom - 2 * margin);
-  const mmPerPoint = Math.max((box.maxX - box.minX) / width, (box.maxY - box.minY) / height);
-  return centredOn(box, frame, mmPerPoint || NEAREST);
-}
+/** At this scale a 5 mm hole is 200 points wide. */
+const DETAIL_MM_PER_POINT = 1 / 40;
+/** Even the smallest part can be magnified by this factor from its fitted view. */
+const MIN_ZOOM_RANGE = 4;
+/** A pinch can zoom out past the fitted view by this factor, and returns on release. */
+const MAX_OVERSHOOT = 1.4;
+/** A focused piece spans this fraction of the viewport, which leaves its neighbours visible. */
+const FOCUS_FRACTION = 0.4;
+const FOCUS_MARGIN = 32;
 
-export const centredOn = (box: Box, frame: Frame, mmPerPoint: number): Camera => ({
-  x: (box.minX + box.maxX) / 2,
-  y: (box.minY + box.maxY + (frame.bottom - frame.top) * mmPerPoint) / 2,
-  mmPerPoint,
+export const getViewportSize = ({ width, height, top, right, bottom }: Frame): Size => ({
+  width: width - right,
+  height: height - top - bottom,
 });
 
-export function rangeOf(bounds: Box, frame: Frame, margin: number): Range {
-  const fitted = cameraOn(bounds, frame, margin);
-  return { bounds, frame, fitted, nearest: Math.min(NEAREST, fitted.mmPerPoint / LEAST_ZOOM) };
-}
+export const isSameCamera = (a: Camera, b: Camera) =>
+  a.x === b.x && a.y === b.y && a.mmPerPoint === b.mmPerPoint;
 
 export function isFitted(camera: Camera, { fitted }: Range): boolean {
   'worklet';
@@ -67,42 +63,101 @@ export function placeAt(point: Point, camera: Camera, frame: Size): Point {
   };
 }
 
-/** What a camera shows in the uncovered part of a frame. */
-export function viewOf(camera: Camera, frame: Size & Partial<Frame>): Box {
-  const { width, height, top = 0, bottom = 0 } = frame;
-  const first = placeAt({ x: 0, y: top }, camera, frame);
-  const last = placeAt({ x: width, y: height - bottom }, camera, frame);
-  return { minX: first.x, minY: first.y, maxX: last.x, maxY: last.y };
-}
-
-/** Shows a piece with enough of its neighbours to find it on the real plate. */
-export function cameraNear(box: Box, { frame, nearest }: Range): Camera {
-  return centredOn(box, frame, Math.max(nearest, cameraOn(box, frame, 0).mmPerPoint * 2.4));
-}
-
-/** A value that is out of range already may stay there: a card that opens must not jolt the view. */
-function stopAt(wanted: number, now: number, least: number, most: number): number {
+/** The viewport in drawing coordinates. A `frame` with no insets gives the whole stage. */
+export function getVisibleBox(camera: Camera, frame: Size & Partial<Frame>): Box {
   'worklet';
-  return Math.min(Math.max(wanted, Math.min(least, now)), Math.max(most, now));
+  const { width, height, top = 0, right = 0, bottom = 0 } = frame;
+  const min = placeAt({ x: 0, y: top }, camera, frame);
+  const max = placeAt({ x: width - right, y: height - bottom }, camera, frame);
+  return { minX: min.x, minY: min.y, maxX: max.x, maxY: max.y };
 }
 
-/** Drags the drawing by so many points. The middle of the frame stays over it. */
-export function dragged(camera: Camera, by: Point, { bounds }: Range): Camera {
+function getViewportCentre(camera: Camera, frame: Frame): Point {
   'worklet';
-  const { x, y, mmPerPoint } = camera;
+  const { minX, minY, maxX, maxY } = getVisibleBox(camera, frame);
+  return { x: (minX + maxX) / 2, y: (minY + maxY) / 2 };
+}
+
+/** The camera that has `point` at the centre of the viewport. */
+export function centreCamera(point: Point, frame: Frame, mmPerPoint: number): Camera {
+  'worklet';
   return {
-    x: stopAt(x - by.x * mmPerPoint, x, bounds.minX, bounds.maxX),
-    y: stopAt(y - by.y * mmPerPoint, y, bounds.minY, bounds.maxY),
+    x: point.x + (frame.right / 2) * mmPerPoint,
+    y: point.y + ((frame.bottom - frame.top) / 2) * mmPerPoint,
     mmPerPoint,
   };
 }
 
-/** Magnifies by a factor, while a place keeps its point on the screen. */
-export function zoomed(camera: Camera, factor: number, about: Point, range: Range): Camera {
+/** The camera that shows all of `box` in the viewport, with `margin` points around it. */
+export function fitCamera(box: Box, frame: Frame, margin: number): Camera {
+  const { width, height } = getViewportSize(frame);
+  const mmPerPoint = Math.max(
+    widthOf(box) / Math.max(1, width - 2 * margin),
+    heightOf(box) / Math.max(1, height - 2 * margin),
+    // Keeps a sheet's scale above 0.0032, below which Android discards the transform as singular.
+    DETAIL_MM_PER_POINT,
+  );
+  return centreCamera(centreOf(box), frame, mmPerPoint);
+}
+
+export function createRange(bounds: Box, frame: Frame, margin: number): Range {
+  const fitted = fitCamera(bounds, frame, margin);
+  const minMmPerPoint = Math.min(DETAIL_MM_PER_POINT, fitted.mmPerPoint / MIN_ZOOM_RANGE);
+  return { bounds, frame, fitted, minMmPerPoint };
+}
+
+/** The camera that shows `box` among its neighbours, shifted so that the plate fills the viewport. */
+export function focusCamera(box: Box, { bounds, frame }: Range): Camera {
+  const mmPerPoint = fitCamera(box, frame, 0).mmPerPoint / FOCUS_FRACTION;
+  const viewport = getViewportSize(frame);
+  function clampCentre(centre: number, min: number, max: number, viewportLength: number) {
+    const inset = Math.min((viewportLength / 2 - FOCUS_MARGIN) * mmPerPoint, (max - min) / 2);
+    return Math.min(Math.max(centre, min + inset), max - inset);
+  }
+  const { x, y } = centreOf(box);
+  const centre = {
+    x: clampCentre(x, bounds.minX, bounds.maxX, viewport.width),
+    y: clampCentre(y, bounds.minY, bounds.maxY, viewport.height),
+  };
+  return centreCamera(centre, frame, mmPerPoint);
+}
+
+/**
+ * Limits a move so that the viewport's centre stays over the drawing. Opening a card can leave that
+ * centre outside the bounds; it then moves no further out, and does not jump back in.
+ */
+function constrainMove(from: Camera, to: Camera, { bounds, frame }: Range): Camera {
   'worklet';
-  const before = camera.mmPerPoint;
-  const mmPerPoint = stopAt(before / factor, before, range.nearest, range.fitted.mmPerPoint * GIVE);
-  const drift = 1 / mmPerPoint - 1 / before;
-  const back = { x: (camera.x - about.x) * drift, y: (camera.y - about.y) * drift };
-  return dragged({ x: camera.x, y: camera.y, mmPerPoint }, back, range);
+  const start = getViewportCentre(from, frame);
+  const end = getViewportCentre(to, frame);
+  const centre = {
+    x: Math.min(Math.max(end.x, Math.min(bounds.minX, start.x)), Math.max(bounds.maxX, start.x)),
+    y: Math.min(Math.max(end.y, Math.min(bounds.minY, start.y)), Math.max(bounds.maxY, start.y)),
+  };
+  return centreCamera(centre, frame, to.mmPerPoint);
+}
+
+/** Moves the drawing by `offset` points on the screen. */
+export function panCamera(camera: Camera, offset: Point, range: Range): Camera {
+  'worklet';
+  const { x, y, mmPerPoint } = camera;
+  const target = { x: x - offset.x * mmPerPoint, y: y - offset.y * mmPerPoint, mmPerPoint };
+  return constrainMove(camera, target, range);
+}
+
+/** Magnifies by `factor`. `anchor`, in drawing coordinates, keeps its position on the screen. */
+export function zoomCamera(camera: Camera, factor: number, anchor: Point, range: Range): Camera {
+  'worklet';
+  const maxMmPerPoint = Math.max(range.fitted.mmPerPoint * MAX_OVERSHOOT, camera.mmPerPoint);
+  const mmPerPoint = Math.min(
+    Math.max(camera.mmPerPoint / factor, range.minMmPerPoint),
+    maxMmPerPoint,
+  );
+  const ratio = mmPerPoint / camera.mmPerPoint;
+  const target = {
+    x: anchor.x + (camera.x - anchor.x) * ratio,
+    y: anchor.y + (camera.y - anchor.y) * ratio,
+    mmPerPoint,
+  };
+  return constrainMove(camera, target, range);
 }

@@ -14,9 +14,11 @@ export interface TracedStep {
 
 export const ORIGIN: Point = { x: 0, y: 0 };
 
-/** With more pierces than this in view, their numbers would hide the nest. */
-const MOST_NUMBERED = 150;
-const NUMBER_ROOM = { x: 34, y: 22 };
+const MAX_NUMBERED_PIERCES = 150;
+/** Unless this fraction of the visible pierces can be numbered, the numbers only hide the nest. */
+const MIN_NUMBERED_FRACTION = 0.7;
+/** In points. */
+const NUMBER_SIZE = { width: 34, height: 22 };
 
 export const pierceOf = (cut: Stroke, { paths }: Drawing) =>
   place(paths[cut.path].vertices[0], cut);
@@ -39,21 +41,21 @@ export function traceSteps(drawing: Drawing, lens: Lens): TracedStep[] {
   });
 }
 
-/** The pierces that have room for their number, on the canvas. */
+/** The canvas positions of the pierces whose step numbers can be shown without overlap. */
 export function numberPierces(drawing: Drawing, lens: Lens): (Point & { step: number })[] {
-  const inView = drawing.cuts.flatMap((cut, at) => {
+  const visible = drawing.cuts.flatMap((cut, index) => {
     const pierce = pierceOf(cut, drawing);
-    return isInView(pierce, lens) ? [{ ...lens.project(pierce), step: at + 1 }] : [];
+    return isInView(pierce, lens) ? [{ ...lens.project(pierce), step: index + 1 }] : [];
   });
-  if (inView.length > MOST_NUMBERED) return [];
+  if (visible.length > MAX_NUMBERED_PIERCES) return [];
 
-  const numbered: typeof inView = [];
-  for (const pierce of inView) {
-    const crowded = numbered.some(
+  const numbered: typeof visible = [];
+  for (const pierce of visible) {
+    const overlaps = numbered.some(
       ({ x, y }) =>
-        Math.abs(x - pierce.x) < NUMBER_ROOM.x && Math.abs(y - pierce.y) < NUMBER_ROOM.y,
+        Math.abs(x - pierce.x) < NUMBER_SIZE.width && Math.abs(y - pierce.y) < NUMBER_SIZE.height,
     );
-    if (!crowded) numbered.push(pierce);
+    if (!overlaps) numbered.push(pierce);
   }
-  return numbered;
+  return numbered.length >= visible.length * MIN_NUMBERED_FRACTION ? numbered : [];
 }

@@ -17,12 +17,13 @@ const SMALL_FONT = 12;
 const LARGE_FONT = 16;
 const FIRST_WIDE_CHARACTER = 0x2e80;
 
-/** A generous guess at the width of semibold text, in ems. Measuring would cost a layout for each. */
-export function emsOf(text: string): number {
+/** Estimates the width of semibold `text` in ems. Measuring would cost one layout per label. */
+export function estimateTextWidth(text: string): number {
   let ems = 0;
   for (const character of text) {
     if (character.charCodeAt(0) >= FIRST_WIDE_CHARACTER || 'MWmw'.includes(character)) ems += 1;
-    else ems += '-./ Iil'.includes(character) ? 0.45 : 0.7;
+    else if ('-./ Iil'.includes(character)) ems += 0.42;
+    else ems += character >= 'A' && character <= 'Z' ? 0.7 : 0.62;
   }
   return ems;
 }
@@ -47,7 +48,7 @@ function hasRoom(shape: Shape, towards: Point, length: number, halfHeight: numbe
 function styleThatFits(text: string, shape: Shape, piece: Piece, lens: Lens) {
   const halfHeight = (SMALL_FONT / 2) * lens.mmPerPoint;
   if (shape.label.radius < halfHeight) return null;
-  const halfLength = emsOf(text) * halfHeight;
+  const halfLength = estimateTextWidth(text) * halfHeight;
   if (shape.label.radius > 2 * (halfLength + halfHeight)) {
     return { fontSize: LARGE_FONT, upright: false };
   }

@@ -1,6 +1,6 @@
 import { boxAround } from '@core/drawing/boxes';
 import type { Box, Point } from '@core/drawing/types';
-import { viewOf, type Camera, type Size } from './camera';
+import { getVisibleBox, type Camera, type Size } from './camera';
 
 /** One still view of the plate: what a canvas of this size shows of it, and where. */
 export interface Lens extends Size {
@@ -36,7 +36,7 @@ export function lensOf(camera: Camera, size: Size, turned: boolean): Lens {
     height,
     mmPerPoint,
     turned,
-    seen: flipBox(viewOf(camera, { width, height }), turned),
+    seen: flipBox(getVisibleBox(camera, { width, height }), turned),
     project(onPlate) {
       const { x, y } = flip(onPlate, turned);
       return {

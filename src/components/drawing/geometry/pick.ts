@@ -1,8 +1,9 @@
 import { boxAround, grownBy } from '@core/drawing/boxes';
+import { pointAlong } from '@core/drawing/edges';
 import { distanceToPath, encloses } from '@core/drawing/paths';
 import { place, unplace } from '@core/drawing/placement';
-import type { Drawing, Piece, Point, Shape } from '@core/drawing/types';
-import { piecesNear, strokesNear } from './nearby';
+import type { Drawing, Piece, Point, Shape, Stroke } from '@core/drawing/types';
+import { boxOnPlate, piecesNear, strokesNear } from './nearby';
 
 /** A place on the plate, and by how many millimetres the finger may have missed what it meant. */
 export interface Tap extends Point {
@@ -49,4 +50,15 @@ export function cutAt(tap: Tap, drawing: Drawing): number | null {
   }));
   const [nearest] = reachable(candidates, tap);
   return nearest ? drawing.cuts.indexOf(nearest.cut) + 1 : null;
+}
+
+/** The `strokes` that lie on the metal of `piece`. */
+export function findStrokesOnPiece(piece: Piece, drawing: Drawing, strokes: Stroke[]): Stroke[] {
+  const { outline, holes } = drawing.shapes[piece.shape];
+  return strokesNear(boxOnPlate(outline, piece), drawing, strokes).filter(stroke => {
+    // A bend line starts on the outline, so test the midpoint of the first edge.
+    const [start, end = start] = drawing.paths[stroke.path].vertices;
+    const point = unplace(place(pointAlong(start, end, 0.5), stroke), piece);
+    return encloses(outline, point) && !holes.some(hole => encloses(hole, point));
+  });
 }

@@ -1,5 +1,5 @@
 import { boxHolds } from '@core/drawing/boxes';
-import { viewOf, type Camera, type Range, type Size } from './camera';
+import { getVisibleBox, isSameCamera, type Camera, type Range, type Size } from './camera';
 
 /**
  * The cameras for which the two sheets are drawn. `whole` holds all of the drawing, so that a fast
@@ -13,29 +13,34 @@ export interface Drawn {
 /** Points drawn beyond each edge of the frame. A phone holds a sheet as one bitmap, so this is small. */
 const OVERSCAN = 80;
 /** How far a sheet can be magnified before it looks soft. */
-const MOST_STRETCH = 1.6;
+const MAX_MAGNIFICATION = 1.6;
 
 export const detailSize = ({ width, height }: Size): Size => ({
   width: width + 2 * OVERSCAN,
   height: height + 2 * OVERSCAN,
 });
 
-/** Bars are translucent, so what lies under them counts as seen. */
-const seenBy = (camera: Camera, { frame: { width, height } }: Range) =>
-  viewOf(camera, { width, height });
+/** The whole stage in drawing coordinates. Insets are ignored, because the bars are translucent. */
+const getStageBox = (camera: Camera, { frame: { width, height } }: Range) =>
+  getVisibleBox(camera, { width, height });
 
-const isSame = (a: Camera, b: Camera) =>
-  a.x === b.x && a.y === b.y && a.mmPerPoint === b.mmPerPoint;
+/** The sheets that render `camera` sharply. A sheet that is still valid keeps its camera object. */
+export function updateSheets(drawn: Drawn, camera: Camera, range: Range): Drawn {
+  const showsAll = (candidate: Camera) => boxHolds(getStageBox(candidate, range), range.bounds);
+  const reuseCamera = (previous: Camera | null) =>
+    previous && isSameCamera(previous, camera) ? previous : camera;
 
-/** The sheets that make a view sharp. One that needs no change keeps its camera, and is not redrawn. */
-export function redrawn(drawn: Drawn, view: Camera, range: Range): Drawn {
-  const { whole, detail } = drawn;
-  if (isSame(view, detail ?? whole)) return drawn;
-  if (!boxHolds(seenBy(view, range), range.bounds)) return { whole, detail: view };
-  return { whole: isSame(view, whole) ? whole : view, detail: null };
+  const next = showsAll(camera)
+    ? { whole: reuseCamera(drawn.whole), detail: null }
+    : {
+        whole: showsAll(drawn.whole) ? drawn.whole : range.fitted,
+        detail: reuseCamera(drawn.detail),
+      };
+  return next.whole === drawn.whole && next.detail === drawn.detail ? drawn : next;
 }
 
-export function isBlurred({ whole, detail }: Drawn, view: Camera, range: Range): boolean {
-  const covers = detail && boxHolds(viewOf(detail, detailSize(range.frame)), seenBy(view, range));
-  return (covers ? detail : whole).mmPerPoint > view.mmPerPoint * MOST_STRETCH;
+export function isBlurred({ whole, detail }: Drawn, camera: Camera, range: Range): boolean {
+  const isCovered =
+    detail && boxHolds(getVisibleBox(detail, detailSize(range.frame)), getStageBox(camera, range));
+  return (isCovered ? detail : whole).mmPerPoint > camera.mmPerPoint * MAX_MAGNIFICATION;
 }

@@ -1,5 +1,13 @@
 import { boxAround, centreOf } from '@core/drawing/boxes';
-import { arcOf, distance, forEachEdge, nearestShare, pointAlong, TURN } from '@core/drawing/edges';
+import {
+  arcOf,
+  distance,
+  forEachEdge,
+  nearestShare,
+  pointAlong,
+  TURN,
+  type Arc,
+} from '@core/drawing/edges';
 import { placePath } from '@core/drawing/placement';
 import type { Drawing, Path, Point, Stroke, Vertex } from '@core/drawing/types';
 import { cornersOf } from './lens';
@@ -8,13 +16,17 @@ import { areaOf, reachable, type Tap } from './pick';
 
 export interface Snap extends Point {
   kind: 'corner' | 'centre' | 'edge' | 'free';
+  /** Set on the centre of a full circle. */
+  diameter?: number;
 }
 
 /** A gentler change of direction is one of the chords that stand for a curve. */
 const LEAST_CORNER = TURN / 20;
 /** The centre of a flatter arc is nowhere that anyone measures to. */
-const LEAST_SWEEP = TURN / 8;
-const LEAST_SIDES_OF_A_CIRCLE = 12;
+const MIN_ARC_SWEEP = TURN / 8;
+const MIN_POLYGON_VERTICES = 12;
+/** In mm: the precision of the drawing format. */
+const CONCENTRIC_TOLERANCE = 0.05;
 
 const snapOf = (kind: Snap['kind'], { x, y }: Point): Snap => ({ kind, x, y });
 const heading = (from: Point, to: Point) => Math.atan2(to.y - from.y, to.x - from.x);
@@ -34,19 +46,28 @@ function cornersOn({ vertices, closed }: Path): Snap[] {
   return corners.map(corner => snapOf('corner', corner));
 }
 
-function centresOf(path: Path): Snap[] {
-  const centres: Point[] = [];
+function findCentres(path: Path): Snap[] {
+  const { vertices, closed } = path;
+  const arcs: Arc[] = [];
   forEachEdge(path, (from, to) => {
-    if (4 * Math.atan(Math.abs(from.bulge)) >= LEAST_SWEEP) centres.push(arcOf(from, to));
+    if (from.bulge !== 0) arcs.push(arcOf(from, to));
   });
 
-  // Some CAM systems write a round hole as many short lines.
-  const { vertices, closed } = path;
-  if (closed && vertices.length >= LEAST_SIDES_OF_A_CIRCLE) {
-    const middle = centreOf(boxAround(vertices));
-    const radius = distance(middle, vertices[0]);
-    const round = vertices.every(vertex => Math.abs(distance(middle, vertex) / radius - 1) < 0.03);
-    if (round) centres.push(middle);
+  const isCircle =
+    closed &&
+    arcs.length === vertices.length &&
+    arcs.every(arc => distance(arc, arcs[0]) < CONCENTRIC_TOLERANCE);
+  if (isCircle) return [{ ...snapOf('centre', arcs[0]), diameter: 2 * arcs[0].radius }];
+
+  const centres: Point[] = arcs.filter(({ sweep }) => Math.abs(sweep) >= MIN_ARC_SWEEP);
+  // Some CAM systems export a round hole as a polygon. It has a centre, but no exact diameter.
+  if (closed && vertices.length >= MIN_POLYGON_VERTICES) {
+    const centre = centreOf(boxAround(vertices));
+    const radius = distance(centre, vertices[0]);
+    const isRound = vertices.every(
+      vertex => Math.abs(distance(centre, vertex) / radius - 1) < 0.03,
+    );
+    if (isRound) centres.push(centre);
   }
   return centres.map(centre => snapOf('centre', centre));
 }
@@ -87,7 +108,7 @@ export function snapAt(tap: Tap, drawing: Drawing, lines: Stroke[][]): Snap {
     return reachable(candidates, tap)[0]?.snap;
   }
   return (
-    nearestOf([...paths.flatMap(cornersOn), ...paths.flatMap(centresOf)]) ??
+    nearestOf([...paths.flatMap(cornersOn), ...paths.flatMap(findCentres)]) ??
     nearestOf(paths.flatMap(path => nearestOnEdges(path, tap))) ??
     snapOf('free', tap)
   );

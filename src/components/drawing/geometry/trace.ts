@@ -68,3 +68,10 @@ export const lineThrough = (points: Point[]) => `M${points.map(inSteps).join(' '
 
 /** The shortest of lines, whose round ends make a dot as wide as its pen. */
 export const dotAt = (point: Point) => `M${inSteps(point)}h1`;
+
+/** A circle on the canvas, as two arcs. `radius` is a whole number of points. */
+export function traceCircle({ x, y }: Point, radius: number): string {
+  const steps = radius * STEPS_PER_POINT;
+  const arc = `a${steps} ${steps} 0 1 0`;
+  return `M${inSteps({ x: x - radius, y })}${arc} ${2 * steps} 0${arc} ${-2 * steps} 0Z`;
+}

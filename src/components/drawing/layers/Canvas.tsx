@@ -1,16 +1,25 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { COMPOSITED } from '@/constants/canvas';
 import type { Size } from '../geometry/camera';
 import { STEPS_PER_POINT } from '../geometry/trace';
 
-export function Canvas({ size, children }: { size: Size; children: ReactNode }) {
-  const { width, height } = size;
+interface CanvasProps {
+  size: Size;
+  /** Covers another canvas, and is rasterised separately from it. */
+  overlay?: boolean;
+  children: ReactNode;
+}
+
+export function Canvas({ size: { width, height }, overlay, children }: CanvasProps) {
   const viewBox = `0 0 ${width * STEPS_PER_POINT} ${height * STEPS_PER_POINT}`;
-  return (
+  const svg = (
     <Svg width="100%" height="100%" viewBox={viewBox}>
       {children}
     </Svg>
   );
+  return overlay ? <View style={styles.overlay}>{svg}</View> : svg;
 }
 
 interface InkProps {
@@ -44,3 +53,5 @@ export function Ink({ data, color, width = 1, dashes, round, fill, fillOpacity }
     />
   );
 }
+
+const styles = StyleSheet.create({ overlay: { ...StyleSheet.absoluteFill, ...COMPOSITED } });

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import type { Point } from '@core/drawing/types';
 import { radius, space, typography } from '@/constants';
-import { emsOf } from '../geometry/labels';
+import { estimateTextWidth } from '../geometry/labels';
 
 interface Props extends Point {
   text: string;
@@ -18,7 +18,9 @@ interface Props extends Point {
  */
 export const Caption = memo((props: Props) => {
   const { x, y, text, color, fontSize = typography.small.fontSize, upright, background } = props;
-  const width = Math.ceil(emsOf(text) * fontSize) + space.sm;
+  const textWidth = Math.ceil(estimateTextWidth(text) * fontSize);
+  // Without a background the box is invisible, so it is oversized: a wide font must not truncate.
+  const width = background ? textWidth + space.md : 2 * textWidth;
   const lineHeight = fontSize * 1.5;
   const box = { left: x - width / 2, top: y - lineHeight / 2, width };
   return (

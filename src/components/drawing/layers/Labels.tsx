@@ -1,19 +1,19 @@
 import { memo, useMemo } from 'react';
 import { colors } from '@/constants';
-import type { Selection } from '../focus';
+import { getSelectedPiece, type Selection } from '../focus';
 import { placeLabels, type Label } from '../geometry/labels';
 import { Caption } from './Caption';
 import type { LayerProps } from './Plate';
 
-function colorOf({ piece }: Label, selection: Selection | null) {
-  if (piece === selection?.pieces[selection.at]) return colors.action;
+function getLabelColor({ piece }: Label, selection: Selection | null) {
+  if (piece === getSelectedPiece(selection)) return colors.action;
   return selection && piece.part !== selection.part ? colors.onDarkQuiet : colors.onDark;
 }
 
 export const Labels = memo((props: LayerProps & { selection: Selection | null }) => {
   const { drawing, lens, selection } = props;
   const labels = useMemo(() => placeLabels(drawing, lens), [drawing, lens]);
-  return labels.map((label, at) => (
-    <Caption key={at} {...label} color={colorOf(label, selection)} />
+  return labels.map((label, index) => (
+    <Caption key={index} {...label} color={getLabelColor(label, selection)} />
   ));
 });

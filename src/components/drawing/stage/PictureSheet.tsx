@@ -1,12 +1,12 @@
-import { Image, StyleSheet } from 'react-native';
+import { Image } from 'react-native';
 import { centreOf, widthOf } from '@core/drawing/boxes';
 import type { Box } from '@core/drawing/types';
 import type { Picture } from '@/hooks/useArtwork';
 import { flip } from '../geometry/lens';
-import { placeOnStage } from './Sheet';
+import { SheetTransform } from './Sheet';
 
 /** Android crashes on a bitmap over 100 MB, which is 25 million pixels. */
-const MOST_PIXELS_IN_FULL = 20_000_000;
+const MAX_DECODED_PIXELS = 20_000_000;
 
 interface Props {
   picture: Picture;
@@ -15,20 +15,19 @@ interface Props {
   onDamaged(): void;
 }
 
-/** A picture is laid out once, a point to a pixel, so that zooming in finds all of its detail. */
+/** Lays the picture out at one point per pixel, so that it is decoded at full resolution. */
 export function PictureSheet({ picture, bounds, turned, onDamaged }: Props) {
   const { width, height } = picture;
   const camera = { ...flip(centreOf(bounds), turned), mmPerPoint: widthOf(bounds) / width };
-  const transform = [...placeOnStage(camera), { rotate: turned ? '-90deg' : '0deg' }];
   return (
-    <Image
-      source={picture}
-      resizeMethod={width * height > MOST_PIXELS_IN_FULL ? 'resize' : 'none'}
-      fadeDuration={0}
-      onError={onDamaged}
-      style={[styles.picture, { width, height, transform }]}
-    />
+    <SheetTransform camera={camera}>
+      <Image
+        source={picture}
+        resizeMethod={width * height > MAX_DECODED_PIXELS ? 'resize' : 'none'}
+        fadeDuration={0}
+        onError={onDamaged}
+        style={{ width, height, transform: [{ rotate: turned ? '-90deg' : '0deg' }] }}
+      />
+    </SheetTransform>
   );
 }
-
-const styles = StyleSheet.create({ picture: { position: 'absolute' } });

@@ -1,6 +1,7 @@
 import { memo, useMemo, type ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors } from '@/constants';
+import { COMPOSITED } from '@/constants/canvas';
 import type { Camera, Size } from '../geometry/camera';
 import { lensOf, type Lens } from '../geometry/lens';
 
@@ -12,9 +13,15 @@ interface Props extends Size {
   paint: Paint;
 }
 
-/** Lays what was drawn for one camera at its place on the moving stage. */
-export const placeOnStage = ({ x, y, mmPerPoint }: Camera) =>
-  [{ translateX: x }, { translateY: y }, { scale: mmPerPoint }] as const;
+/**
+ * Positions content that was rendered for `camera`. This view has exactly the stage's layout: with
+ * another size, pixel rounding would shift its transform origin, and the zoom would multiply that.
+ */
+export function SheetTransform({ camera, children }: { camera: Camera; children: ReactNode }) {
+  const { x, y, mmPerPoint } = camera;
+  const transform = [{ translateX: x }, { translateY: y }, { scale: mmPerPoint }];
+  return <View style={[styles.centred, { transform }]}>{children}</View>;
+}
 
 /**
  * The drawing as one camera sees it. Its transform is committed with its content, and the stage's
@@ -25,16 +32,16 @@ export const Sheet = memo(({ camera, width, height, turned, paint }: Props) => {
     () => lensOf(camera, { width, height }, turned),
     [camera, width, height, turned],
   );
-  const transform = placeOnStage(camera);
-  return <View style={[styles.sheet, { width, height, transform }]}>{paint(lens)}</View>;
+  return (
+    <SheetTransform camera={camera}>
+      <View testID="sheet" style={[styles.sheet, { width, height }]}>
+        {paint(lens)}
+      </View>
+    </SheetTransform>
+  );
 });
 
 const styles = StyleSheet.create({
-  sheet: {
-    position: 'absolute',
-    overflow: 'hidden',
-    backgroundColor: colors.canvas,
-    // A browser then moves the sheet as a bitmap, as phones do, and does not paint it each frame.
-    ...Platform.select({ web: { willChange: 'transform' } }),
-  },
+  centred: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
+  sheet: { ...COMPOSITED, overflow: 'hidden', backgroundColor: colors.canvas },
 });

@@ -5,15 +5,15 @@ import {
   useSimultaneousGestures,
   useTapGesture,
 } from 'react-native-gesture-handler';
-import type { SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { distance } from '@core/drawing/edges';
 import type { Point } from '@core/drawing/types';
 import { size } from '@/constants';
-import { isFitted, placeAt, zoomed, type Camera, type Range } from '../geometry/camera';
+import { isFitted, placeAt, zoomCamera, type Camera, type Range } from '../geometry/camera';
 import { flip } from '../geometry/lens';
 import type { Tap } from '../geometry/pick';
-import { usePanAndPinch } from './usePanAndPinch';
+import type { CameraControl } from './useCamera';
+import { MAX_TAP_DISTANCE, usePanAndPinch } from './usePanAndPinch';
 import { useWheel } from './useWheel';
 
 export interface TouchProps {
@@ -22,56 +22,62 @@ export interface TouchProps {
   inPage: boolean;
   zoomedIn: boolean;
   onTap(tap: Tap): void;
-  /** The last tap turned out to be the first half of a double tap. */
-  onTapTakenBack(): void;
+  /** The last `onTap` was the first half of a double tap, and must be reverted. */
+  onTapUndo(): void;
 }
 
-interface Props extends TouchProps {
-  camera: SharedValue<Camera>;
+interface Props extends TouchProps, Pick<CameraControl, 'camera' | 'animateCamera'> {
   range: Range;
-  flyTo(camera: Camera): void;
 }
 
 const DOUBLE_TAP_MS = 320;
 const DOUBLE_TAP_ZOOM = 3;
-/** A gloved finger rolls as it presses. */
-const TAP_SLIP = 14;
+/** A gloved press often outlasts the default of 500 ms, and no long press competes with it. */
+const MAX_TAP_DURATION_MS = 2000;
+const TAP_RADIUS = size.touch / 2;
 
-/** Takes the fingers and the wheel for a stage. */
+/** Handles touch and wheel input for a stage. */
 export const TouchSurface = memo((props: Props) => {
-  const { camera, range, flyTo, turned, onTap, onTapTakenBack } = props;
+  const { camera, range, animateCamera, turned, onTap, onTapUndo } = props;
   const pageScrolls = props.inPage && !props.zoomedIn;
-  const firstTap = useRef<{ point: Point; place: Point; at: number }>(null);
+  const lastTap = useRef<{ point: Point; anchor: Point; time: number }>(null);
 
   // A tap acts at once. Waiting to rule out a second one would delay each highlight by 20 frames.
-  function tapped(point: Point, now: Camera, at: number) {
-    const first = firstTap.current;
-    if (first && at - first.at < DOUBLE_TAP_MS && distance(first.point, point) < size.touch / 2) {
-      firstTap.current = null;
-      onTapTakenBack();
-      const atNearest = now.mmPerPoint < range.nearest * 1.01;
-      flyTo(atNearest ? range.fitted : zoomed(now, DOUBLE_TAP_ZOOM, first.place, range));
+  function handleTap(point: Point, current: Camera, time: number) {
+    const previous = lastTap.current;
+    const isDoubleTap =
+      previous &&
+      time - previous.time < DOUBLE_TAP_MS &&
+      distance(previous.point, point) < TAP_RADIUS;
+    if (isDoubleTap) {
+      lastTap.current = null;
+      onTapUndo();
+      const isAtMaxZoom = current.mmPerPoint < range.minMmPerPoint * 1.01;
+      animateCamera(
+        isAtMaxZoom ? range.fitted : zoomCamera(current, DOUBLE_TAP_ZOOM, previous.anchor, range),
+      );
       return;
     }
-    const place = placeAt(point, now, range.frame);
-    firstTap.current = { point, place, at };
-    onTap({ ...flip(place, turned), reach: (size.touch / 2) * now.mmPerPoint });
+    const anchor = placeAt(point, current, range.frame);
+    lastTap.current = { point, anchor, time };
+    onTap({ ...flip(anchor, turned), reach: TAP_RADIUS * current.mmPerPoint });
   }
 
-  const { pan, pinch, pinched } = usePanAndPinch(camera, range, pageScrolls);
+  const { pan, pinch, isMultiTouch } = usePanAndPinch(camera, range, pageScrolls);
   const tap = useTapGesture({
-    maxDistance: TAP_SLIP,
+    maxDistance: MAX_TAP_DISTANCE,
+    maxDuration: MAX_TAP_DURATION_MS,
     onActivate({ x, y }) {
       'worklet';
-      if (!pinched.get()) scheduleOnRN(tapped, { x, y }, camera.get(), Date.now());
+      if (!isMultiTouch.get()) scheduleOnRN(handleTap, { x, y }, camera.get(), Date.now());
     },
   });
   const gesture = useSimultaneousGestures(pan, pinch, tap);
 
   const surface = useWheel((point, factor) => {
-    const now = camera.get();
-    if (factor < 1 && isFitted(now, range)) return false;
-    const next = zoomed(now, factor, placeAt(point, now, range.frame), range);
+    const current = camera.get();
+    if (factor < 1 && isFitted(current, range)) return false;
+    const next = zoomCamera(current, factor, placeAt(point, current, range.frame), range);
     camera.set(factor < 1 && isFitted(next, range) ? range.fitted : next);
     return true;
   });

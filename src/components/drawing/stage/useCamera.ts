@@ -1,62 +1,74 @@
-import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
-import { Easing, useAnimatedReaction, useSharedValue, withTiming } from 'react-native-reanimated';
+import { startTransition, useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import {
+  Easing,
+  useAnimatedReaction,
+  useSharedValue,
+  withTiming,
+  type WithTimingConfig,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { isFitted, type Camera, type Range } from '../geometry/camera';
-import { isBlurred, redrawn, type Drawn } from '../geometry/sharpness';
+import { isBlurred, updateSheets, type Drawn } from '../geometry/sharpness';
 
-const FLIGHT = { duration: 320, easing: Easing.inOut(Easing.cubic) };
-/** The view is drawn sharp once it has been still for this long. */
-const REST_MS = 100;
-/** Drawing costs frames, so a view that is still moving is drawn no more often than this. */
-const MOVING_REDRAW_MS = 700;
+const DEFAULT_TIMING = { duration: 320, easing: Easing.inOut(Easing.cubic) };
+/** The sheets are redrawn once the camera has been idle for this long. */
+const IDLE_TIMEOUT_MS = 100;
+/** A redraw drops frames, so this is the minimum interval between two while the camera moves. */
+const REDRAW_INTERVAL_MS = 700;
+
+export type CameraControl = ReturnType<typeof useCamera>;
 
 /**
- * The camera moves on the UI thread, and only shifts what is drawn already. `drawn` follows it
- * from the JavaScript thread, and says what to draw anew.
+ * `camera` changes on the UI thread and only transforms the rendered sheets. `drawn` tracks it on
+ * the JavaScript thread, and holds the cameras that the sheets are rendered for.
  */
 export function useCamera(range: Range) {
   const camera = useSharedValue(range.fitted);
   const [drawn, setDrawn] = useState<Drawn>({ whole: range.fitted, detail: null });
-  const rest = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const drawnAt = useRef(0);
+  const idleTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const lastRedrawTime = useRef(0);
   const latest = useRef({ range, drawn });
   useLayoutEffect(() => {
     latest.current = { range, drawn };
   });
 
-  const draw = useCallback((view: Camera) => {
-    drawnAt.current = Date.now();
-    setDrawn(before => redrawn(before, view, latest.current.range));
+  const redrawSheets = useCallback((target: Camera) => {
+    lastRedrawTime.current = Date.now();
+    setDrawn(previous => updateSheets(previous, target, latest.current.range));
   }, []);
 
-  const follow = useCallback(
-    (view: Camera) => {
-      clearTimeout(rest.current);
-      rest.current = setTimeout(() => draw(view), REST_MS);
-      const due = Date.now() - drawnAt.current > MOVING_REDRAW_MS;
-      if (due && isBlurred(latest.current.drawn, view, latest.current.range)) draw(view);
+  const scheduleRedraw = useCallback(
+    (current: Camera) => {
+      // A transition yields to input, so a gesture continues while React renders the new sheet.
+      const startRedraw = () => startTransition(() => redrawSheets(current));
+      clearTimeout(idleTimer.current);
+      idleTimer.current = setTimeout(startRedraw, IDLE_TIMEOUT_MS);
+      const isDue = Date.now() - lastRedrawTime.current > REDRAW_INTERVAL_MS;
+      if (isDue && isBlurred(latest.current.drawn, current, latest.current.range)) startRedraw();
     },
-    [draw],
+    [redrawSheets],
   );
 
   useAnimatedReaction(
     () => camera.get(),
-    (view, before) => {
-      if (before && view !== before) scheduleOnRN(follow, view);
+    (current, previous) => {
+      if (previous && current !== previous) scheduleOnRN(scheduleRedraw, current);
     },
   );
-  useEffect(() => () => clearTimeout(rest.current), []);
+  useEffect(() => () => clearTimeout(idleTimer.current), []);
 
-  const flyTo = useCallback(
-    (wanted: Camera) => {
-      const now = latest.current.range;
-      const target = isFitted(wanted, now) ? now.fitted : wanted;
-      // Drawn first, the place is sharp on arrival. On the way out, what is drawn serves better.
-      if (target !== now.fitted) draw(target);
-      camera.set(withTiming({ ...target }, FLIGHT));
+  const animateCamera = useCallback(
+    (requested: Camera, timing: WithTimingConfig = DEFAULT_TIMING) => {
+      const { range: currentRange } = latest.current;
+      const isZoomedIn = !isFitted(requested, currentRange);
+      const target = isZoomedIn ? requested : currentRange.fitted;
+      clearTimeout(idleTimer.current);
+      // Rendered in advance, the target is sharp on arrival. Zooming out keeps the current sheets.
+      if (isZoomedIn) redrawSheets(target);
+      camera.set(withTiming({ ...target }, timing));
     },
-    [camera, draw],
+    [camera, redrawSheets],
   );
 
-  return { camera, drawn, flyTo };
+  return { camera, drawn, animateCamera };
 }

@@ -6,62 +6,76 @@ import {
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
-import { dragged, isFitted, placeAt, zoomed, type Camera, type Range } from '../geometry/camera';
+import {
+  isFitted,
+  panCamera,
+  placeAt,
+  zoomCamera,
+  type Camera,
+  type Range,
+} from '../geometry/camera';
 
-const SPRING_BACK = { duration: 240, easing: Easing.out(Easing.cubic) };
-const COAST = { duration: 660, easing: Easing.out(Easing.cubic) };
-/** That easing starts at three times its mean speed, so a coast this long starts at the finger's. */
-const COAST_SECONDS = COAST.duration / 3000;
-/** In points a second. A slower finger has put the drawing down. */
-const LEAST_FLING = 120;
-/** Less than a scroll view waits for, on either phone, so that a zoomed drawing gets the drag. */
-const DRAG_START = 6;
+const REFIT_TIMING = { duration: 240, easing: Easing.out(Easing.cubic) };
+const MOMENTUM_TIMING = { duration: 660, easing: Easing.out(Easing.cubic) };
+/** A cubic ease-out starts at three times its mean speed, so this matches the release velocity. */
+const MOMENTUM_SECONDS = MOMENTUM_TIMING.duration / 3000;
+/** In points per second. */
+const MIN_FLING_VELOCITY = 120;
+/** Below a ScrollView's touch slop (8 on Android, 10 on iOS), so a zoomed drawing gets the drag. */
+const MIN_PAN_DISTANCE = 6;
+/** A gloved finger rolls as it presses. Up to this distance a touch is a tap, and never a fling. */
+export const MAX_TAP_DISTANCE = 14;
 
-/** Moves the camera with the fingers, on the UI thread. */
+/** Moves `camera` on the UI thread. With `pageScrolls`, one-finger drags are left to the page. */
 export function usePanAndPinch(camera: SharedValue<Camera>, range: Range, pageScrolls: boolean) {
-  /** Whether this touch has had a second finger. It then ends in neither a fling nor a tap. */
-  const pinched = useSharedValue(false);
+  /** Whether the current touch has had a second pointer, which rules out a fling and a tap. */
+  const isMultiTouch = useSharedValue(false);
 
-  function springBack() {
+  function restoreFit() {
     'worklet';
-    if (isFitted(camera.get(), range)) camera.set(withTiming({ ...range.fitted }, SPRING_BACK));
+    if (isFitted(camera.get(), range)) camera.set(withTiming({ ...range.fitted }, REFIT_TIMING));
   }
 
   const pan = usePanGesture({
     averageTouches: true,
-    // Over a page that scrolls, a second finger claims the touch before the page can.
+    // In a ScrollView, a second pointer activates the pan before the ScrollView can intercept.
     minPointers: pageScrolls ? 2 : 1,
-    minDistance: pageScrolls ? 0 : DRAG_START,
+    minDistance: pageScrolls ? 0 : MIN_PAN_DISTANCE,
     onTouchesDown({ numberOfTouches }) {
       'worklet';
-      pinched.set(numberOfTouches > 1);
+      isMultiTouch.set(numberOfTouches > 1);
       if (!isFitted(camera.get(), range)) cancelAnimation(camera);
     },
     onUpdate({ changeX, changeY }) {
       'worklet';
-      camera.set(dragged(camera.get(), { x: changeX, y: changeY }, range));
+      camera.set(panCamera(camera.get(), { x: changeX, y: changeY }, range));
     },
-    onDeactivate({ velocityX, velocityY }) {
+    onDeactivate({ velocityX, velocityY, translationX, translationY }) {
       'worklet';
-      if (!pinched.get() && Math.hypot(velocityX, velocityY) > LEAST_FLING) {
-        const by = { x: velocityX * COAST_SECONDS, y: velocityY * COAST_SECONDS };
-        camera.set(withTiming({ ...dragged(camera.get(), by, range) }, COAST));
+      const isFling =
+        !isMultiTouch.get() &&
+        Math.hypot(translationX, translationY) > MAX_TAP_DISTANCE &&
+        Math.hypot(velocityX, velocityY) > MIN_FLING_VELOCITY;
+      if (isFling) {
+        const offset = { x: velocityX * MOMENTUM_SECONDS, y: velocityY * MOMENTUM_SECONDS };
+        camera.set(withTiming({ ...panCamera(camera.get(), offset, range) }, MOMENTUM_TIMING));
       }
-      springBack();
+      restoreFit();
     },
   });
 
   const pinch = usePinchGesture({
     onUpdate({ scaleChange, focalX, focalY, numberOfPointers }) {
       'worklet';
-      // As one finger lifts, iOS reports once more with the focus on the other.
-      if (numberOfPointers < 2) return;
-      const now = camera.get();
-      const between = placeAt({ x: focalX, y: focalY }, now, range.frame);
-      camera.set(zoomed(now, scaleChange, between, range));
+      // When one finger lifts, iOS sends a last update whose focal point is the other finger.
+      // A trackpad pinch reports no pointers.
+      if (numberOfPointers === 1) return;
+      const current = camera.get();
+      const anchor = placeAt({ x: focalX, y: focalY }, current, range.frame);
+      camera.set(zoomCamera(current, scaleChange, anchor, range));
     },
-    onDeactivate: springBack,
+    onDeactivate: restoreFit,
   });
 
-  return { pan, pinch, pinched };
+  return { pan, pinch, isMultiTouch };
 }

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { Platform, type View } from 'react-native';
 import type { Point } from '@core/drawing/types';
 
@@ -18,25 +18,24 @@ interface WheelTarget {
   removeEventListener(type: 'wheel', listener: (wheel: Wheel) => void): void;
 }
 
-/** A ref for the view that a browser's wheel zooms. `zoom` returns false to let the page scroll. */
-export function useWheel(zoom: (about: Point, factor: number) => boolean) {
+/** A ref for the view that a browser's wheel zooms. `onZoom` returns false to let the page scroll. */
+export function useWheel(onZoom: (point: Point, factor: number) => boolean) {
   const view = useRef<View>(null);
 
-  const onWheel = useEffectEvent((wheel: Wheel) => {
-    // The page is scrolling already, and has only carried the drawing under the pointer.
-    if (!wheel.cancelable) return;
-    const doublings = Math.max(-1, Math.min(1, -wheel.deltaY / (wheel.ctrlKey ? 70 : 280)));
-    if (zoom({ x: wheel.offsetX, y: wheel.offsetY }, 2 ** doublings)) wheel.preventDefault();
-  });
-
+  // Not useEffectEvent: React 19.2 never updates one that is declared in a memo component.
   useEffect(() => {
     if (Platform.OS !== 'web') return;
-    // React's own onWheel is passive, and so could not hold the page still.
+    function handleWheel(event: Wheel) {
+      // The page is already scrolling, and has moved the drawing under the pointer.
+      if (!event.cancelable) return;
+      const exponent = Math.max(-1, Math.min(1, -event.deltaY / (event.ctrlKey ? 70 : 280)));
+      if (onZoom({ x: event.offsetX, y: event.offsetY }, 2 ** exponent)) event.preventDefault();
+    }
+    // React's onWheel listener is passive, and cannot prevent scrolling.
     const target = view.current as unknown as WheelTarget;
-    const listener = (wheel: Wheel) => onWheel(wheel);
-    target.addEventListener('wheel', listener, { passive: false });
-    return () => target.removeEventListener('wheel', listener);
-  }, []);
+    target.addEventListener('wheel', handleWheel, { passive: false });
+    return () => target.removeEventListener('wheel', handleWheel);
+  }, [onZoom]);
 
   return view;
 }

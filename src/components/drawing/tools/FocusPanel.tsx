@@ -13,10 +13,10 @@ interface Props {
 
 /** The card of whatever the user is looking into. */
 export function FocusPanel({ drawing, lines, viewer }: Props) {
-  const { focus, show, layers, setLayers } = viewer;
+  const { focus, setFocus, layers, setLayers } = viewer;
   switch (focus?.tool) {
     case 'part':
-      return <PartPanel selection={focus} lines={lines} onSelect={show} />;
+      return <PartPanel selection={focus} lines={lines} onSelect={setFocus} />;
     case 'layers':
       return <LayersPanel drawing={drawing} layers={layers} onChange={setLayers} />;
     case 'cutPath':
@@ -24,11 +24,11 @@ export function FocusPanel({ drawing, lines, viewer }: Props) {
         <CutPathPanel
           drawing={drawing}
           step={focus.step}
-          onStep={step => show({ ...focus, step })}
+          onStep={step => setFocus({ ...focus, step })}
         />
       );
     case 'measure':
-      return <MeasurePanel ends={focus.ends} onChange={ends => show({ ...focus, ends })} />;
+      return <MeasurePanel ends={focus.ends} onChange={ends => setFocus({ ...focus, ends })} />;
     default:
       return null;
   }

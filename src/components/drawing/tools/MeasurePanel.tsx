@@ -9,8 +9,12 @@ import { Panel } from './Panel';
 export function MeasurePanel({ ends, onChange }: { ends: Snap[]; onChange(ends: Snap[]): void }) {
   const { t } = useTranslation();
   const [start, end] = ends;
-  const [from, to] = ends.map(({ kind }) => t(`drawing.snaps.${kind}`));
-  const stage = (['first', 'second', 'done'] as const)[ends.length];
+  const [from, to] = ends.map(({ kind, diameter }) =>
+    diameter
+      ? t('drawing.snaps.circle', { diameter: formatMm(diameter, 1) })
+      : t(`drawing.snaps.${kind}`),
+  );
+  const prompt = (['first', 'second', 'done'] as const)[ends.length];
   const lengths = end && {
     distance: distance(start, end),
     alongX: Math.abs(end.x - start.x),
@@ -19,7 +23,7 @@ export function MeasurePanel({ ends, onChange }: { ends: Snap[]; onChange(ends: 
   return (
     <Panel
       title={t('drawing.tools.measure')}
-      detail={t(`drawing.measure.${stage}`, { from, to })}
+      detail={t(`drawing.measure.${prompt}`, { from, to })}
       trailing={
         <IconButton
           icon={Undo}

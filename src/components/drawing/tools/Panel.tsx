@@ -12,26 +12,28 @@ interface Props {
   detail?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** Moves `trailing` to its own line when a long `title` needs the width. */
+  wrap?: boolean;
   children?: ReactNode;
 }
 
-/** A card over the drawing. It is tighter than the kit's, since all that it covers is lost to view. */
-export function Panel({ title, detail, leading, trailing, children }: Props) {
+/** A card over the drawing. It has less padding than `Card`, so that it covers less. */
+export function Panel({ title, detail, leading, trailing, wrap, children }: Props) {
   return (
     <Stack gap="xs" role="region" aria-label={title} style={styles.panel}>
-      <Inline style={styles.head}>
-        {leading}
-        <Stack fill aria-live="polite">
-          <Text variant="heading" numberOfLines={2}>
-            {title}
-          </Text>
-          {detail ? (
-            <Text variant="caption" quiet>
-              {detail}
-            </Text>
-          ) : null}
-        </Stack>
-        {trailing}
+      <Inline wrap={wrap} style={styles.header}>
+        <Inline style={styles.titleRow}>
+          {leading}
+          <Stack aria-live="polite" style={styles.title}>
+            <Text variant="heading">{title}</Text>
+            {detail ? (
+              <Text variant="caption" quiet>
+                {detail}
+              </Text>
+            ) : null}
+          </Stack>
+        </Inline>
+        {trailing ? <Stack style={styles.trailing}>{trailing}</Stack> : null}
       </Inline>
       {children}
     </Stack>
@@ -78,6 +80,9 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.card,
   },
-  head: { minHeight: size.touch, marginRight: -space.md },
+  header: { gap: 0, justifyContent: 'center' },
+  titleRow: { flexGrow: 1, flexShrink: 1, minHeight: size.touch, paddingVertical: space.xs },
+  title: { flexShrink: 1 },
+  trailing: { marginRight: -space.md },
   pager: { gap: 0 },
 });

@@ -20,18 +20,18 @@ interface Props {
 
 export function PartPanel({ selection, lines, onSelect }: Props) {
   const { t } = useTranslation();
-  const { pieces, at } = selection;
+  const { pieces, pieceIndex } = selection;
   const pager = pieces.length > 1 && (
     <Pager
       of="piece"
-      at={at + 1}
+      at={pieceIndex + 1}
       count={pieces.length}
-      onChange={next => onSelect({ ...selection, at: next - 1 })}
+      onChange={next => onSelect({ ...selection, pieceIndex: next - 1 })}
     />
   );
   if (selection.part === null) {
     return (
-      <Panel title={t('drawing.unnumbered.title')} trailing={pager}>
+      <Panel wrap title={t('drawing.unnumbered.title')} trailing={pager}>
         <Text quiet>{t('drawing.unnumbered.text')}</Text>
       </Panel>
     );
@@ -41,6 +41,7 @@ export function PartPanel({ selection, lines, onSelect }: Props) {
   const figures = partFigures(part);
   return (
     <Panel
+      wrap
       title={part.partNo}
       detail={dotted(
         plannedQty !== undefined && t('common.pieces', { count: plannedQty }),

@@ -47,18 +47,18 @@ export function ToolBar({ artwork, viewer }: { artwork: Artwork; viewer: Viewer 
         icon={icon}
         label={t(`drawing.tools.${focus.tool}`)}
         open={open}
-        onPress={() => viewer.show(open ? null : focus)}
+        onPress={() => viewer.setFocus(open ? null : focus)}
       />
     );
   }
 
   return (
     <Bar edge="bottom" style={layout.column}>
-      <Tool icon={Scan} label={t('drawing.tools.fit')} onPress={viewer.fit} />
+      <Tool icon={Scan} label={t('drawing.tools.fit')} onPress={viewer.fitDrawing} />
       <Tool
         icon={viewer.turned ? RotateCw : RotateCcw}
         label={t('drawing.tools.turn')}
-        onPress={viewer.turn}
+        onPress={viewer.turnDrawing}
       />
       {!picture && toolFor(Layers, { tool: 'layers' })}
       {cuts.length > 0 && toolFor(Route, { tool: 'cutPath', step: cuts.length })}
