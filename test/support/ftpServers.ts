@@ -6,11 +6,10 @@ import { connect, createServer } from 'node:net';
 import { join } from 'node:path';
 import { FtpSrv } from 'ftp-srv';
 import pino from 'pino';
+import { getCertificatePaths } from './certificate';
 import { eventually } from './eventually';
 
 const HOST = '127.0.0.1';
-const KEY = join(__dirname, 'tls/key.pem');
-export const CERTIFICATE = join(__dirname, 'tls/certificate.pem');
 
 async function freePort() {
   const server = createServer().listen(0, HOST);
@@ -20,26 +19,29 @@ async function freePort() {
   return port;
 }
 
-// Each server serves `root` on loopback. `pathOf` gives a folder of it as the server names it.
+// Each server serves `root` on loopback, with the certificate from `createCertificate(root)`.
+// `getRemotePath` maps a subdirectory of `root` to its path on the server.
 
 export async function startFtpSrv(root) {
   const login = { host: HOST, port: await freePort(), user: 'cnc', password: randomUUID() };
+  const { certificatePath, keyPath } = getCertificatePaths(root);
   const server = new FtpSrv({
     url: `ftp://${HOST}:${login.port}`,
     pasv_url: HOST,
     pasv_min: randomInt(20_000, 30_000),
-    tls: { key: readFileSync(KEY), cert: readFileSync(CERTIFICATE) },
+    tls: { key: readFileSync(keyPath), cert: readFileSync(certificatePath) },
     log: pino({ enabled: false }),
   });
-  server.on('login', ({ password }, admit, refuse) =>
-    password === login.password ? admit({ root }) : refuse(new Error('Login incorrect.')),
+  server.on('login', ({ password }, resolve, reject) =>
+    password === login.password ? resolve({ root }) : reject(new Error('Login incorrect.')),
   );
   await server.listen();
-  return { login, server, pathOf: folder => `/${folder}`, stop: () => server.close() };
+  return { login, server, getRemotePath: directory => `/${directory}`, stop: () => server.close() };
 }
 
 export async function startVsftpd(root, { implicit = false } = {}) {
   const login = { host: HOST, port: await freePort(), user: 'anonymous', password: randomUUID() };
+  const { certificatePath, keyPath } = getCertificatePaths(root);
   const settings = {
     listen: 'YES',
     listen_address: HOST,
@@ -59,8 +61,8 @@ export async function startVsftpd(root, { implicit = false } = {}) {
     ssl_enable: 'YES',
     implicit_ssl: implicit ? 'YES' : 'NO',
     allow_anon_ssl: 'YES',
-    rsa_cert_file: CERTIFICATE,
-    rsa_private_key_file: KEY,
+    rsa_cert_file: certificatePath,
+    rsa_private_key_file: keyPath,
   };
   const configFile = join(root, `vsftpd-${login.port}.conf`);
   const lines = Object.entries(settings).map(([name, value]) => `${name}=${value}\n`);
@@ -72,5 +74,9 @@ export async function startVsftpd(root, { implicit = false } = {}) {
     const probe = connect(login.port, HOST);
     await once(probe, 'connect').finally(() => probe.destroy());
   });
-  return { login, pathOf: folder => join(root, folder), stop: () => vsftpd.kill('SIGKILL') };
+  return {
+    login,
+    getRemotePath: directory => join(root, directory),
+    stop: () => vsftpd.kill('SIGKILL'),
+  };
 }

@@ -3,15 +3,20 @@ import * as fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { Writable } from 'node:stream';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { failureOf } from '@gateway/failure';
 import { hashOf } from '@gateway/hash';
 import { linkTo } from '@gateway/links';
 import { MachineLine } from '@gateway/machineLine';
 import { timeLimit } from '@gateway/patience';
-import { CERTIFICATE, startFtpSrv, startVsftpd } from '../../support/ftpServers';
+import { createCertificate } from '../../support/certificate';
+import { startFtpSrv, startVsftpd } from '../../support/ftpServers';
 
 const root = fs.mkdtempSync(join(tmpdir(), 'torchside-links-'));
+const { certificatePath } = createCertificate(root);
 afterAll(() => fs.rmSync(root, { recursive: true }));
+// ftp-srv leaves a 1 s timer for each closed connection, which Jest would report as a leak.
+afterAll(() => sleep(1_000));
 
 const bytes = Buffer.concat([Buffer.from('G21\r\nM3\nM5\r\x1a'), randomBytes(300_000)]);
 const program = { fileName: 'N-0412.NC', programKey: hashOf(bytes), bytes };
@@ -24,7 +29,7 @@ function aMachine(server, settings, meddle = () => ({})) {
   const name = randomUUID();
   const folder = join(root, name);
   fs.mkdirSync(folder);
-  const link = linkTo({ ...server.login, path: server.pathOf(name), ...settings }, root);
+  const link = linkTo({ ...server.login, path: server.getRemotePath(name), ...settings }, root);
   const visit = (work, signal) => link.visit(real => work({ ...real, ...meddle(real) }), signal);
   const line = new MachineLine('PL-1', { ...link, visit }, 'instance');
   lines.push(line);
@@ -39,8 +44,8 @@ function aMachine(server, settings, meddle = () => ({})) {
   };
 }
 
-const localFolder = () => ({ pathOf: name => name, stop() {} });
-const ftps = { link: 'ftps', certificate: CERTIFICATE };
+const localFolder = () => ({ getRemotePath: name => name, stop() {} });
+const ftps = { link: 'ftps', certificate: certificatePath };
 const onVsftpd = [
   ['FTP on vsftpd', startVsftpd, { link: 'ftp' }],
   ['FTPS on vsftpd', startVsftpd, ftps],
