@@ -89,7 +89,7 @@ interface Origin {
   typed?: boolean;
 }
 
-/** Reads what a plate's label holds, or gives null. It never guesses which value is which. */
+/** Parses a plate label. Returns null if `code` does not identify which value is which. */
 export function readLabel(code: string, origin: Origin = {}): PlateLabel | null {
   const { field = 'plateId', typed = false } = origin;
   if (code.length > LONGEST_LABEL) return null;
@@ -98,16 +98,18 @@ export function readLabel(code: string, origin: Origin = {}): PlateLabel | null 
   const structured = gs1Fields(code.trim(), typed) ?? jsonFields(text);
   if (structured) return labelOf(structured);
 
-  const named = labelOf(namedFields(text));
-  const whole = asMark(text);
-  const bare = whole === null ? null : { ...NO_LABEL, [field]: whole };
-  // Someone who types `PLATE 12` means all of it.
-  if (typed) return named?.plateId && named.heatNo ? named : (bare ?? named);
-  return named ?? (isOneMark(text) ? bare : null);
+  const namedLabel = labelOf(namedFields(text));
+  const singleMark = asMark(text);
+  const bareLabel = singleMark === null ? null : { ...NO_LABEL, [field]: singleMark };
+  // One typed line such as `PLATE 12` is a complete mark, not a name and a value.
+  if (typed && !text.includes('\n')) {
+    return namedLabel?.plateId && namedLabel.heatNo ? namedLabel : (bareLabel ?? namedLabel);
+  }
+  return namedLabel ?? (isOneMark(text) ? bareLabel : null);
 }
 
 /** Whether a label was read from the plate with this id, as far as can be told. */
-const isLabelOf = (label: PlateLabel, plateId: string | null) =>
+export const isLabelOf = (label: PlateLabel, plateId: string | null) =>
   label.plateId === null || plateId === null || sameMark(label.plateId, plateId);
 
 /** One plate's label may take several scans. Of another plate's label, nothing is kept. */

@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput, TextInputProps } from 'react-native';
 import { IconButton, TextField } from '../common';
+import { useScannerGun } from './useScannerGun';
 
 /** For a field that takes a code from fingers or from a scanner gun, which ends with Enter. */
 export const CODE_INPUT = {
@@ -23,6 +24,7 @@ export function CodeField({ label, focused, onSubmit }: Props) {
   const { t } = useTranslation();
   const input = useRef<TextInput>(null);
   const [text, setText] = useState('');
+  const { inputProps } = useScannerGun(code => code !== '' && onSubmit(code));
 
   useEffect(() => {
     if (focused) input.current?.focus();
@@ -31,12 +33,12 @@ export function CodeField({ label, focused, onSubmit }: Props) {
   return (
     <TextField
       {...CODE_INPUT}
+      {...inputProps}
       ref={input}
       label={label}
       value={text}
       onChangeText={setText}
       enterKeyHint="search"
-      onSubmitEditing={({ nativeEvent }) => nativeEvent.text.trim() && onSubmit(nativeEvent.text)}
       trailing={
         <IconButton
           icon={ArrowRight}

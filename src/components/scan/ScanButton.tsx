@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { slipNoTyped } from '@core/flow/rules';
 import { hasRole } from '@core/shop/access';
 import { colors, size } from '@/constants';
 import { useQueued, useUser } from '@/hooks';
@@ -20,18 +21,18 @@ export function ScanButton() {
   const user = useUser();
   const queued = useQueued('confirmDataTransfer');
   const { choose, sheet } = useSheets();
-  const { scan, scanner } = useScanner();
+  const { scanCode, scanner } = useScanner();
   const openSlip = useOpenSlip();
 
   const seesJobs = hasRole(user, 'operator', 'supervisor');
-  const texts = seesJobs ? 'transfer.find.anything' : 'transfer.find.slip';
+  const textKey = seesJobs ? 'transfer.find.anything' : 'transfer.find.slip';
   const findJobs = useMutation({ mutationFn: (code: string) => jobsByCode(code, user, queued) });
 
-  const askToScanAgain = (why: string, code: string) =>
+  const confirmRescan = (message: string, code: string) =>
     sheet<boolean>(t('transfer.find.notFound'), close => (
       <>
         <Text quiet centred>
-          {why}
+          {message}
         </Text>
         <AsRead text={code} />
         <Button label={t('transfer.find.again')} icon={ScanLine} onPress={() => close(true)} />
@@ -39,8 +40,8 @@ export function ScanButton() {
       </>
     ));
 
-  async function scanAndOpen(): Promise<void> {
-    const code = await scan(t(`${texts}.title`), t(`${texts}.field`));
+  async function openScannedRecord(): Promise<void> {
+    const code = await scanCode(t(`${textKey}.title`), t(`${textKey}.field`));
     if (code === null) return;
 
     const jobs = seesJobs ? await findJobs.mutateAsync(code).catch(() => null) : [];
@@ -49,10 +50,13 @@ export function ScanButton() {
       const title = t('transfer.find.severalJobs');
       const jobId = jobs.length === 1 ? jobs[0].id : await choose({ title, choices });
       if (jobId) navigation.navigate('Job', { jobId });
-    } else if (!(await openSlip(code))) {
-      const why = t(jobs ? `${texts}.none` : 'transfer.find.notSaved');
-      if (await askToScanAgain(why, code)) return scanAndOpen();
+      return;
     }
+
+    // Bare digits are read as a slip number only if they cannot be a job number or plate ID.
+    if (await openSlip(seesJobs ? code : (slipNoTyped(code) ?? code))) return;
+    const message = t(jobs ? `${textKey}.none` : 'transfer.find.notSaved');
+    if (await confirmRescan(message, code)) return openScannedRecord();
   }
 
   return (
@@ -64,7 +68,7 @@ export function ScanButton() {
           style={styles.busy}
         />
       ) : (
-        <IconButton icon={ScanLine} label={t('transfer.find.button')} onPress={scanAndOpen} />
+        <IconButton icon={ScanLine} label={t('transfer.find.button')} onPress={openScannedRecord} />
       )}
       {scanner}
     </>

@@ -1,26 +1,40 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { Scanner, type ScannerProps } from './Scanner';
 
-/** Gives `scan`, and the `scanner` that the screen must render for it. */
+interface ScanRequest extends Omit<ScannerProps, 'onDone'> {
+  resolve(result: string | null): void;
+  /** Undefined while the scanner is open. */
+  result?: string | null;
+}
+
+/** Returns `scanCode`, and the `scanner` element that the screen must render for it. */
 export function useScanner() {
-  const [request, setRequest] = useState<ScannerProps | null>(null);
+  const [request, setRequest] = useState<ScanRequest | null>(null);
+
+  // An open modal holds the focus, so the promise resolves only after the scanner has unmounted.
+  useEffect(() => {
+    if (request?.result === undefined) return;
+    const { resolve, result } = request;
+    const frameId = requestAnimationFrame(() => resolve(result));
+    return () => cancelAnimationFrame(frameId);
+  }, [request]);
 
   /**
-   * Resolves with a code's text, or with null when the user closed the scanner or will type. A
-   * screen with no field of its own names one in `field`, and typed text comes back like a code.
+   * Resolves with the scanned text, or with null if the user closed the scanner. If `field` is
+   * given, the scanner shows a text field with that label, whose text is returned like a scan.
    */
-  function scan(title: string, field?: string): Promise<string | null> {
+  function scanCode(title: string, field?: string): Promise<string | null> {
     Keyboard.dismiss();
-    return new Promise(resolve => {
-      const onDone = (text: string | null) => {
-        setRequest(null);
-        // The scanner must be gone before the screen can take the focus or show a sheet.
-        requestAnimationFrame(() => resolve(text));
-      };
-      setRequest({ title, field, onDone });
-    });
+    return new Promise(resolve => setRequest({ title, field, resolve }));
   }
 
-  return { scan, scanner: request && <Scanner {...request} /> };
+  const scanner = request && request.result === undefined && (
+    <Scanner
+      title={request.title}
+      field={request.field}
+      onDone={result => setRequest({ ...request, result })}
+    />
+  );
+  return { scanCode, scanner };
 }

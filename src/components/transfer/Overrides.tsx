@@ -2,11 +2,10 @@ import { useTranslation } from 'react-i18next';
 import type { Override } from '@core/transfer/records';
 import { Notice } from '../common';
 
-/** Which warnings were overridden, and by whom. Shows nothing without any. */
+/** One notice for each overridden warning, naming who overrode it. */
 export function Overrides({ overrides }: { overrides: Override[] }) {
   const { t } = useTranslation();
-  const lines = overrides.map(({ kind, ...facts }) =>
-    t(`transfer.overrides.${kind}`, { replace: facts }),
-  );
-  return lines.length > 0 ? <Notice tone="warning" text={lines.join('\n')} /> : null;
+  return overrides.map(({ kind, ...facts }, index) => (
+    <Notice key={index} tone="warning" text={t(`transfer.overrides.${kind}`, { replace: facts })} />
+  ));
 }

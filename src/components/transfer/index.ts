@@ -1,6 +1,6 @@
 export { LabelNotUnderstood, LabelSays } from './LabelNotices';
 export { PlateSummary } from './PlateSummary';
-export { warningQuestion } from './plateTexts';
+export { buildWarningQuestion } from './plateTexts';
 export { StandingEntry } from './StandingEntry';
 export { ThicknessGauge } from './ThicknessGauge';
 export { transferEntries } from './transferEntries';

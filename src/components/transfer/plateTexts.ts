@@ -23,18 +23,29 @@ const titleOf = (warning: PlateWarning, t: TFunction) =>
     ? offNominalText(warning.measured, warning.nominal, t)
     : t(`transfer.warnings.titles.${warning.kind}`);
 
-/** One sheet for all that speaks against a plate. */
-export function warningQuestion(warnings: PlateWarning[], t: TFunction): Question {
-  const texts = warnings.map(({ kind, ...facts }) =>
-    t(`transfer.warnings.texts.${kind}`, { replace: facts }),
-  );
-  const only = warnings.length === 1 ? warnings[0] : null;
-  const safeChoice = only?.kind === 'thicknessOff' ? 'measureAgain' : 'checkPlate';
-  return {
-    title: only ? titleOf(only, t) : t('transfer.warnings.several'),
-    message: [...texts, t('transfer.warnings.check')].join(only ? ' ' : '\n\n'),
+const describeWarning = ({ kind, ...facts }: PlateWarning, t: TFunction) =>
+  t(`transfer.warnings.texts.${kind}`, { replace: facts });
+
+/** Builds one confirmation sheet for all of a plate's warnings. */
+export function buildWarningQuestion(warnings: PlateWarning[], t: TFunction): Question {
+  const advice = t('transfer.warnings.check');
+  const isThicknessOnly = warnings.every(({ kind }) => kind === 'thicknessOff');
+  const buttons = {
     accept: t('transfer.warnings.usePlate'),
-    decline: t(`transfer.warnings.${safeChoice}`),
+    decline: t(isThicknessOnly ? 'transfer.warnings.measureAgain' : 'transfer.warnings.checkPlate'),
     risky: true,
   };
+  if (warnings.length === 1) {
+    const message = `${describeWarning(warnings[0], t)} ${advice}`;
+    return { ...buttons, title: titleOf(warnings[0], t), message };
+  }
+
+  // A thickness warning's title states the deviation, which the shared title omits.
+  const paragraphs = warnings.map(warning =>
+    warning.kind === 'thicknessOff'
+      ? `${titleOf(warning, t)}\n${describeWarning(warning, t)}`
+      : describeWarning(warning, t),
+  );
+  const message = [...paragraphs, advice].join('\n\n');
+  return { ...buttons, title: t('transfer.warnings.several'), message };
 }

@@ -11,7 +11,7 @@ export const transfer = {
     markTooLong: 'Use at most {{longest}} characters.',
     notAMark: 'Use letters and digits, with - . / or # between them.',
     notAThickness: 'Type the millimetres that you measured, as one number.',
-    thicknessOutOfRange: 'Type a thickness above 0 and up to {{thickest}} mm.',
+    thicknessOutOfRange: 'Type a thickness above 0 and up to {{thickest}}\u00a0mm.',
   },
   gauge: {
     tolerance: 'Tolerance ±{{tolerance}}',
@@ -37,18 +37,19 @@ export const transfer = {
       plateInUse: 'This plate is on another job',
     },
     texts: {
-      thicknessOff: 'This job is nested for {{nominal}} mm plate and you measured {{measured}} mm.',
+      thicknessOff:
+        'This job is nested for {{nominal}}\u00a0mm plate and you measured {{measured}}\u00a0mm.',
       labelGradeDiffers: 'This job is nested for {{material}} and the label says {{grade}}.',
       labelThicknessDiffers:
-        'This job is nested for {{nominal}} mm plate and the label says {{thickness}} mm.',
+        'This job is nested for {{nominal}}\u00a0mm plate and the label says {{thickness}}\u00a0mm.',
       plateInUse: 'Plate {{plateId}} is also on {{jobNo}}, which is not finished.',
     },
   },
   overrides: {
-    thicknessOff: '{{byName}} accepted {{measured}} mm for a {{nominal}} mm job.',
+    thicknessOff: '{{byName}} accepted {{measured}}\u00a0mm for a {{nominal}}\u00a0mm job.',
     labelGradeDiffers: '{{byName}} accepted a plate labelled {{grade}} for {{material}}.',
     labelThicknessDiffers:
-      '{{byName}} accepted a plate labelled {{thickness}} mm for a {{nominal}} mm job.',
+      '{{byName}} accepted a plate labelled {{thickness}}\u00a0mm for a {{nominal}}\u00a0mm job.',
     plateInUse: '{{byName}} accepted a plate that was also on {{jobNo}}.',
   },
   correction: {

@@ -13,7 +13,7 @@ export const transfer: typeof english = {
     markTooLong: '最多 {{longest}} 个字符。',
     notAMark: '请使用字母和数字，中间可用 - . / 或 #。',
     notAThickness: '请输入实测的毫米数，只填一个数字。',
-    thicknessOutOfRange: '厚度应大于 0，且不超过 {{thickest}} mm。',
+    thicknessOutOfRange: '厚度应大于 0，且不超过 {{thickest}}\u00a0mm。',
   },
   gauge: {
     tolerance: '公差 ±{{tolerance}}',
@@ -39,17 +39,19 @@ export const transfer: typeof english = {
       plateInUse: '此钢板已用于其他任务',
     },
     texts: {
-      thicknessOff: '此任务按 {{nominal}} mm 钢板套料，实测为 {{measured}} mm。',
+      thicknessOff: '此任务按 {{nominal}}\u00a0mm 钢板套料，实测为 {{measured}}\u00a0mm。',
       labelGradeDiffers: '此任务按 {{material}} 套料，标签上是 {{grade}}。',
-      labelThicknessDiffers: '此任务按 {{nominal}} mm 钢板套料，标签上是 {{thickness}} mm。',
+      labelThicknessDiffers:
+        '此任务按 {{nominal}}\u00a0mm 钢板套料，标签上是 {{thickness}}\u00a0mm。',
       plateInUse: '钢板 {{plateId}} 也用于尚未完成的任务 {{jobNo}}。',
     },
   },
   overrides: {
-    thicknessOff: '{{byName}} 确认使用实测 {{measured}} mm 的钢板（任务为 {{nominal}} mm）。',
+    thicknessOff:
+      '{{byName}} 确认使用实测 {{measured}}\u00a0mm 的钢板（任务为 {{nominal}}\u00a0mm）。',
     labelGradeDiffers: '{{byName}} 确认使用标签为 {{grade}} 的钢板（任务为 {{material}}）。',
     labelThicknessDiffers:
-      '{{byName}} 确认使用标签为 {{thickness}} mm 的钢板（任务为 {{nominal}} mm）。',
+      '{{byName}} 确认使用标签为 {{thickness}}\u00a0mm 的钢板（任务为 {{nominal}}\u00a0mm）。',
     plateInUse: '{{byName}} 确认使用同时用于任务 {{jobNo}} 的钢板。',
   },
   correction: {
@@ -106,10 +108,10 @@ export const transfer: typeof english = {
 
 export const transferRefusals = {
   thicknessOff:
-    '此任务按 {{nominal}} mm 钢板套料，实测为 {{measured}} mm。请编辑此记录以确认钢板。',
+    '此任务按 {{nominal}}\u00a0mm 钢板套料，实测为 {{measured}}\u00a0mm。请编辑此记录以确认钢板。',
   labelGradeDiffers: '此任务按 {{material}} 套料，标签上是 {{grade}}。请编辑此记录以确认钢板。',
   labelThicknessDiffers:
-    '此任务按 {{nominal}} mm 钢板套料，标签上是 {{thickness}} mm。请编辑此记录以确认钢板。',
+    '此任务按 {{nominal}}\u00a0mm 钢板套料，标签上是 {{thickness}}\u00a0mm。请编辑此记录以确认钢板。',
   plateInUse: '钢板 {{plateId}} 也用于尚未完成的任务 {{jobNo}}。请编辑此记录以确认钢板。',
   plateConflict: '{{name}} 已为此任务确认了钢板 {{plateId}}，炉号 {{heatNo}}。',
   correctionNeedsReason: '更正必须填写原因。',

@@ -1,5 +1,4 @@
 import History from 'lucide-react-native/icons/history';
-import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '@core/fields';
@@ -7,12 +6,12 @@ import type { NestingJob } from '@core/jobs/records';
 import { claimsAbout } from '@core/transfer/label';
 import { LONGEST_MARK, type MarkName } from '@core/transfer/marks';
 import { THICKEST_MM, typedThickness, withinTolerance } from '@core/transfer/thickness';
-import { Button, Card, FormField, IconButton } from '@/components/common';
-import { CODE_INPUT, useScanner } from '@/components/scan';
+import { Button, Card, FormField } from '@/components/common';
+import { useScannerGun } from '@/components/scan';
 import { LabelSays, ThicknessGauge } from '@/components/transfer';
-import { colors } from '@/constants';
 import { useLastHeat } from '@/hooks/useLastHeat';
 import type { transfer } from '@/i18n/en/transfer';
+import { MarkField } from './MarkField';
 import type { PlateForm } from './usePlateForm';
 
 interface Props {
@@ -23,8 +22,8 @@ interface Props {
 
 export function PlateFields({ job, plate, withReason }: Props) {
   const { t } = useTranslation();
-  const { scan, scanner } = useScanner();
   const lastHeat = useLastHeat(job);
+  const { inputProps } = useScannerGun(plate.submitThickness);
   const { control } = plate.form;
   const { errors } = useFormState({ control });
   const [plateId, heatNo, thickness, label] = useWatch({
@@ -34,69 +33,49 @@ export function PlateFields({ job, plate, withReason }: Props) {
   const measured = typedThickness.safeParse(thickness).data ?? null;
   const claims = claimsAbout(plateId, label);
 
-  function field(name: MarkName | 'actualThickness' | 'reason') {
-    const problem = errors[name]?.message as keyof typeof transfer.errors | undefined;
+  function getErrorText(name: MarkName | 'actualThickness' | 'reason') {
+    const errorKey = errors[name]?.message as keyof typeof transfer.errors | undefined;
     const replace = { longest: LONGEST_MARK, thickest: THICKEST_MM };
-    return { control, name, error: problem && t(`transfer.errors.${problem}`, { replace }) };
-  }
-
-  function markField(name: MarkName) {
-    const title = t(`transfer.scanField.${name}`);
-    const onScan = async () => plate.takeScan(name, await scan(title));
-    return (
-      <FormField
-        {...field(name)}
-        {...CODE_INPUT}
-        {...STAYS_FOCUSED}
-        label={t(`transfer.${name}`)}
-        enterKeyHint="next"
-        onSubmitEditing={() => plate.onEnterInMark(name)}
-        onBlur={() => plate.unpack(name)}
-        trailing={
-          <IconButton icon={ScanLine} label={title} color={colors.accent} onPress={onScan} />
-        }
-      />
-    );
+    return errorKey && t(`transfer.errors.${errorKey}`, { replace });
   }
 
   return (
     <Card>
-      {markField('plateId')}
-      {markField('heatNo')}
+      <MarkField name="plateId" plate={plate} error={getErrorText('plateId')} />
+      <MarkField name="heatNo" plate={plate} error={getErrorText('heatNo')} />
       {lastHeat && heatNo === '' ? (
         <Button
           compact
           variant="secondary"
           icon={History}
           label={t('transfer.lastHeat', { heatNo: lastHeat })}
-          onPress={() => plate.takeHeat(lastHeat)}
+          onPress={() => plate.applyHeatNo(lastHeat)}
         />
       ) : null}
       {claims && <LabelSays label={claims} job={job} />}
       <FormField
-        {...field('actualThickness')}
-        {...STAYS_FOCUSED}
+        {...inputProps}
+        control={control}
+        name="actualThickness"
+        error={getErrorText('actualThickness')}
         label={t('transfer.measured')}
         inputMode="decimal"
         autoComplete="off"
         selectTextOnFocus
-        onSubmitEditing={plate.onEnterInThickness}
         warning={measured !== null && !withinTolerance(measured, job.nominalThickness)}
         trailing="mm"
       />
       <ThicknessGauge nominal={job.nominalThickness} measured={measured} />
       {withReason && (
         <FormField
-          {...field('reason')}
+          control={control}
+          name="reason"
+          error={getErrorText('reason')}
           label={t('transfer.correction.reason')}
           multiline
           maxLength={LIMITS.noteLength}
         />
       )}
-      {scanner}
     </Card>
   );
 }
-
-/** A gun may go on typing after Enter. Phones know the first name for this, browsers the second. */
-const STAYS_FOCUSED = { submitBehavior: 'submit', blurOnSubmit: false } as const;

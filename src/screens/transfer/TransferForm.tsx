@@ -94,7 +94,7 @@ export function TransferForm({ view, queuedId, reopen }: Props) {
         />
       </Card>
       {corrects && <StandingEntry plate={corrects} />}
-      {plate.notUnderstood !== null && <LabelNotUnderstood code={plate.notUnderstood} />}
+      {plate.unparsedCode !== null && <LabelNotUnderstood code={plate.unparsedCode} />}
       {obstacle ? (
         <Notice tone="info" text={t(`transfer.obstacles.${obstacle}`)} />
       ) : (

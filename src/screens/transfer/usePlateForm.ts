@@ -4,10 +4,12 @@ import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { z } from 'zod';
 import { note } from '@core/fields';
-import { NO_LABEL, readLabel, withReading, type PlateLabel } from '@core/transfer/label';
+import { isLabelOf, NO_LABEL, readLabel, withReading, type PlateLabel } from '@core/transfer/label';
 import { mark, MARK_NAMES, type MarkName } from '@core/transfer/marks';
 import { readMillimetres, typedThickness } from '@core/transfer/thickness';
 import type { Draft } from './draft';
+
+const NAME_SEPARATOR = /[:=：]/;
 
 const schemaFor = ({ supersedes }: Draft) =>
   z.object({
@@ -35,77 +37,82 @@ function startingValues({ queued, corrects }: Draft) {
   };
 }
 
-/** The form's state, and the ways in which a label gets into it. */
+/** The form's state, and the handlers that fill it from a camera scan or from keystrokes. */
 export function usePlateForm(draft: Draft) {
   const form = useForm({
     resolver: zodResolver(schemaFor(draft)),
     defaultValues: startingValues(draft),
   });
-  const [notUnderstood, setNotUnderstood] = useState<string | null>(null);
+  const [unparsedCode, setUnparsedCode] = useState<string | null>(null);
 
-  const fill = (name: MarkName | 'actualThickness', text: string) =>
+  const setField = (name: MarkName | 'actualThickness', text: string) =>
     form.setValue(name, text, { shouldDirty: true, shouldValidate: text !== '' });
 
-  const focusNextEmpty = () =>
+  const focusNextEmptyField = () =>
     form.setFocus(MARK_NAMES.find(name => !form.getValues(name)) ?? 'actualThickness');
 
-  /** A mark that was typed by hand stays, unless the label gives one. */
-  function takeLabel(read: PlateLabel, typedIn?: MarkName) {
-    const before = form.getValues('label');
-    const label = withReading(before, read);
+  /** Keeps a manually typed mark that `scanned` lacks. `sourceField` holds the label's raw text. */
+  function applyLabel(scanned: PlateLabel, sourceField?: MarkName) {
+    const previous = form.getValues('label');
+    const merged = withReading(previous, scanned);
     for (const name of MARK_NAMES) {
-      const byHand = name !== typedIn && form.getValues(name) !== before[name];
-      if (read[name] || !byHand) fill(name, label[name] ?? '');
+      const isManual = name !== sourceField && form.getValues(name) !== previous[name];
+      if (scanned[name] || !isManual) setField(name, merged[name] ?? '');
     }
-    form.setValue('label', label);
-    setNotUnderstood(null);
+    // The measurement belongs to the previously scanned plate.
+    if (!isLabelOf(previous, scanned.plateId)) setField('actualThickness', '');
+    form.setValue('label', merged);
+    setUnparsedCode(null);
   }
 
-  /** Spreads a whole label that stands in one field over the form. It tells whether there was one. */
-  function unpack(field: MarkName): boolean {
-    const text = form.getValues(field);
-    const read = readLabel(text, { field, typed: true });
-    if (!read || read[field] === mark.safeParse(text).data) return false;
-    takeLabel(read, field);
+  /** Applies `text` if it is a label rather than a single mark, and returns whether it was. */
+  function applyTypedLabel(field: MarkName, text: string): boolean {
+    const label = readLabel(text, { field, typed: true });
+    if (!label || label[field] === mark.safeParse(text).data) return false;
+    applyLabel(label, field);
     return true;
+  }
+
+  function rejectInput(field: MarkName | 'actualThickness', text: string) {
+    setField(field, '');
+    setUnparsedCode(text);
   }
 
   return {
     form,
-    notUnderstood,
-    unpack,
+    unparsedCode,
+    applyTypedLabel,
 
-    takeHeat(heatNo: string) {
-      fill('heatNo', heatNo);
-      focusNextEmpty();
+    applyHeatNo(heatNo: string) {
+      setField('heatNo', heatNo);
+      focusNextEmptyField();
     },
 
-    takeScan(field: MarkName, code: string | null) {
+    /** `code` is null if the user closed the scanner. */
+    applyScan(field: MarkName, code: string | null) {
       if (code === null) return form.setFocus(field);
-      const read = readLabel(code, { field });
-      if (!read) return setNotUnderstood(code);
-      takeLabel(read);
-      focusNextEmpty();
+      const label = readLabel(code, { field });
+      if (!label) return setUnparsedCode(code);
+      applyLabel(label);
+      focusNextEmptyField();
     },
 
-    onEnterInMark(field: MarkName) {
-      const text = form.getValues(field);
-      if (unpack(field)) return focusNextEmpty();
-      if (mark.safeParse(text).success) {
-        form.setFocus(field === 'plateId' ? 'heatNo' : 'actualThickness');
-      } else if (text.trim()) {
-        fill(field, '');
-        setNotUnderstood(text);
-      }
+    submitMark(field: MarkName, text: string) {
+      if (text === '') return;
+      if (applyTypedLabel(field, text)) return focusNextEmptyField();
+      if (text.includes('\n') || !mark.safeParse(text).success) return rejectInput(field, text);
+      form.setFocus(field === 'plateId' ? 'heatNo' : 'actualThickness');
     },
 
-    /** A gun ends each line of a label with Enter, so the last lines land here. It must never save. */
-    onEnterInThickness() {
-      const text = form.getValues('actualThickness');
+    /** The thickness field has the focus after a scan, so a gun's next scan is typed into it. */
+    submitThickness(text: string) {
       if (readMillimetres(text) !== null) return Keyboard.dismiss();
-      if (!/[:=：]/.test(text)) return;
-      fill('actualThickness', '');
-      takeLabel(readLabel(text, { typed: true }) ?? NO_LABEL);
+      if (!NAME_SEPARATOR.test(text)) return;
+      const label = readLabel(text, { typed: true });
+      // Digits typed earlier corrupt the first line, and a heat must not change without its plate.
+      if (!label || (label.heatNo && !label.plateId)) return rejectInput('actualThickness', text);
+      setField('actualThickness', '');
+      applyLabel(label);
     },
   };
 }

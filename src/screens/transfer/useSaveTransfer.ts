@@ -6,7 +6,7 @@ import { Refusal } from '@core/refusal';
 import type { PlateWarning } from '@core/transfer/records';
 import { plateWarnings, type Entry } from '@core/transfer/rules';
 import { useSheets } from '@/components/overlay';
-import { warningQuestion } from '@/components/transfer';
+import { buildWarningQuestion } from '@/components/transfer';
 import { useQueue, useQueued, useUser } from '@/hooks';
 import { otherJobWithPlate } from '@/services/transferSources';
 import { isOffline } from '@/stores';
@@ -47,7 +47,7 @@ export function useSaveTransfer(job: NestingJob, draft: Draft) {
   async function save(entry: Entry, otherJobNo: string | null): Promise<Outcome> {
     const isNew = ({ kind }: PlateWarning) => !entry.accepted.includes(kind);
     const warnings = plateWarnings(entry, job, otherJobNo).filter(isNew);
-    if (warnings.length > 0 && !(await confirm(warningQuestion(warnings, t)))) {
+    if (warnings.length > 0 && !(await confirm(buildWarningQuestion(warnings, t)))) {
       return warnings.every(({ kind }) => kind === 'thicknessOff') ? 'measureAgain' : 'checkPlate';
     }
 

@@ -29,6 +29,10 @@ describe('a bare mark', () => {
   it('keeps all of an id that was typed with a name in it', () => {
     expect(readLabel('plate 12', { typed: true }).plateId).toBe('PLATE 12');
   });
+
+  it('does not join typed lines into one id', () => {
+    expect(readLabel('P-88213\n0724518', { typed: true })).toBeNull();
+  });
 });
 
 describe('named fields', () => {
