@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { Unanswered } from '@api/unanswered';
 import type { Dispatch, HeldFile } from '@core/dispatch/records';
@@ -6,7 +7,7 @@ import { newId } from '@/lib';
 import { serverNow, useOffline } from '@/stores';
 import { useCall } from './useCall';
 
-const ASK_AGAIN_MS = 2_000;
+const EXPIRE_RETRY_DELAY_MS = 2_000;
 
 /** A call's reply and the listener's word come in either order. */
 const newest = (...versions: (Dispatch | undefined)[]): Dispatch | undefined =>
@@ -14,19 +15,24 @@ const newest = (...versions: (Dispatch | undefined)[]): Dispatch | undefined =>
     .filter(version => version !== undefined)
     .sort((one, other) => other.createdAt - one.createdAt || other.updatedAt - one.updatedAt)[0];
 
-/** Asks the server to settle a dispatch when its countdown ends, and until the server agrees. */
-function useDeadline(known: Dispatch | undefined) {
-  const { mutate: expire, data: answer, isPending } = useCall('expireDispatch');
-  const offline = useOffline();
-  const dispatch = newest(known, answer);
+/** Calls `expireDispatch` from the deadline on until the dispatch ends. Returns its latest version. */
+export function useDeadline(knownDispatch: Dispatch | undefined) {
+  const { mutate: expireDispatch, data: response, isPending } = useCall('expireDispatch');
+  const isOffline = useOffline();
+  // The job screen stays mounted under the dispatch screen, and only one of them should call.
+  const isFocused = useIsFocused();
+  const canCall = isFocused && !isOffline && !isPending;
+  const dispatch = newest(knownDispatch, response);
 
   useEffect(() => {
-    if (!dispatch || !isActive(dispatch) || isPending || offline) return;
-    const msLeft = Math.min(dispatch.deadline - serverNow(), ACKNOWLEDGE_WITHIN_MS);
-    const ask = () => expire({ dispatchId: dispatch.id });
-    const timer = setTimeout(ask, Math.max(msLeft, ASK_AGAIN_MS));
+    if (!dispatch || !isActive(dispatch) || !canCall) return;
+    const remainingMs = Math.min(dispatch.deadline - serverNow(), ACKNOWLEDGE_WITHIN_MS);
+    const timer = setTimeout(
+      () => expireDispatch({ dispatchId: dispatch.id }),
+      Math.max(remainingMs, EXPIRE_RETRY_DELAY_MS),
+    );
     return () => clearTimeout(timer);
-  }, [dispatch, isPending, offline, expire]);
+  }, [dispatch, canCall, expireDispatch]);
 
   return dispatch;
 }

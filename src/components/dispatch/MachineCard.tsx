@@ -13,7 +13,7 @@ import type { NestingJob } from '@core/jobs/records';
 import type { Instant } from '@core/shop/time';
 import { IconBadge, Inline, Stack, Tag, Text, Touchable } from '@/components/common';
 import { colors, radius, space } from '@/constants';
-import { useSettings } from '@/stores';
+import { useOffline, useSettings } from '@/stores';
 import { dotted, formatDateTime, formatTime } from '@/utils';
 
 const ICONS = { plasma: Zap, flame: Flame, laser: Crosshair };
@@ -26,7 +26,7 @@ interface Props {
   choice?: { chosen: boolean; onChoose(): void };
 }
 
-function whyNot({ job, machine, now }: Props, t: TFunction) {
+function describeObstacle({ job, machine, now }: Props, t: TFunction) {
   const { control, lastSeenAt } = machine;
   switch (machineObstacle(job, machine, now)) {
     case 'wrongMachineType':
@@ -47,9 +47,12 @@ export function MachineCard(props: Props) {
   const { job, machine, now, choice } = props;
   const { t } = useTranslation();
   const isDefault = useSettings(settings => settings.machineId === machine.id);
-  const obstacle = whyNot(props, t);
+  const isPhoneOffline = useOffline();
+  const isCompatible = suits(job, machine);
+  // An offline phone has only a stale copy of the machine's link status.
+  const obstacle = isCompatible && isPhoneOffline ? null : describeObstacle(props, t);
   const remark = obstacle ?? (isDefault && t('dispatch.machine.yourDefault'));
-  const link = isOnline(machine, now) ? (
+  const linkTag = isOnline(machine, now) ? (
     <Tag label={t('dispatch.machine.online')} tone="good" icon={Wifi} />
   ) : (
     <Tag label={t('dispatch.machine.offline')} tone="neutral" icon={WifiOff} />
@@ -63,7 +66,7 @@ export function MachineCard(props: Props) {
           <Text variant="heading" quiet={obstacle !== null}>
             {machine.code}
           </Text>
-          {suits(job, machine) && link}
+          {isCompatible && !isPhoneOffline && linkTag}
         </Inline>
         <Text quiet>{dotted(t(`common.machineTypes.${machine.type}`), remark)}</Text>
       </Stack>

@@ -1,3 +1,4 @@
+export { DispatchStatus } from './DispatchStatus';
 export { HeldFiles } from './HeldFiles';
 export { HoldNotice, useHold } from './Hold';
 export { MachineCard } from './MachineCard';

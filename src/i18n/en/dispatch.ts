@@ -2,9 +2,9 @@ export const dispatch = {
   sendTo: 'Send to {{machine}}',
   chooseMachine: 'Choose a machine',
   anotherMachine: 'Another machine',
-  sendAgain: 'Send again or elsewhere',
+  sendAgain: 'Send again',
   backToJob: 'Back to the job',
-  forPlate: 'For plate {{plateId}} · heat {{heatNo}} · {{thickness}}',
+  retryUnavailable: 'You can retry once {{machine}} is online.',
   machine: {
     online: 'Online',
     offline: 'Offline',
@@ -43,7 +43,7 @@ export const dispatch = {
     offline: 'This phone is offline. The result will show when the network returns.',
   },
   stored: {
-    title: 'Stored on {{machine}} as {{fileName}}',
+    title: 'Stored on {{machine}} as\n{{fileName}}',
     text: 'Load and start it at the machine.',
   },
   notPickedUp: 'Nothing in the workshop picked it up. Check that the gateway PC is on, then retry.',

@@ -4,9 +4,9 @@ export const dispatch: typeof english = {
   sendTo: '发送到 {{machine}}',
   chooseMachine: '请选择切割机',
   anotherMachine: '换一台切割机',
-  sendAgain: '重新发送或改发',
+  sendAgain: '重新发送',
   backToJob: '返回任务',
-  forPlate: '钢板 {{plateId}} · 炉号 {{heatNo}} · {{thickness}}',
+  retryUnavailable: '{{machine}} 恢复在线后即可重试。',
   machine: {
     online: '在线',
     offline: '离线',
@@ -44,7 +44,7 @@ export const dispatch: typeof english = {
     offline: '手机当前离线，网络恢复后显示结果。',
   },
   stored: {
-    title: '已存入 {{machine}}，文件名 {{fileName}}',
+    title: '已存入 {{machine}}，文件名\n{{fileName}}',
     text: '请到切割机上调入程序并启动。',
   },
   notPickedUp: '车间网关没有接单。请确认网关电脑已开机，然后重试。',

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Dispatch, Machine } from '@core/dispatch/records';
 import { filesToConfirm, machineObstacle, obviousMachine } from '@core/dispatch/rules';
-import { Button, ErrorNotice, Screen, Text } from '@/components/common';
+import { ErrorNotice, Screen } from '@/components/common';
 import {
   HeldFiles,
   HoldNotice,
@@ -13,10 +13,11 @@ import {
   useConfirmResend,
   useHold,
 } from '@/components/dispatch';
+import { PlateSummary } from '@/components/transfer';
 import { useNow, type JobView } from '@/hooks';
 import { useDispatch } from '@/hooks/useDispatch';
 import { useSettings } from '@/stores';
-import { dotted, formatMm } from '@/utils';
+import { dotted } from '@/utils';
 import { Actions } from './Actions';
 
 interface Props {
@@ -26,30 +27,31 @@ interface Props {
   listed: Dispatch | undefined;
 }
 
-/** Shows the job's latest dispatch. With none, or with that one set aside, it offers the machines. */
+/** Shows the job's latest dispatch, or the machine list if there is none or it was dismissed. */
 export function SendToMachine({ view, machines, listed }: Props) {
   const { job } = view;
   const { t } = useTranslation();
   const now = useNow(5_000);
-  const hold = useHold(view);
+  const blockReason = useHold(view);
   const confirmResend = useConfirmResend();
   const { latest, send, error, busy } = useDispatch(job.id, listed);
   const defaultId = useSettings(settings => settings.machineId);
-  const [chosenId, setChosenId] = useState(obviousMachine(job, machines, defaultId)?.id);
-  const [setAsideId, setSetAsideId] = useState<string>();
+  const [selectedId, setSelectedId] = useState(obviousMachine(job, machines, defaultId)?.id);
+  const [dismissedId, setDismissedId] = useState<string>();
 
-  const dispatch = latest?.id === setAsideId ? undefined : latest;
-  const machine = machines.find(({ id }) => id === (dispatch?.machineId ?? chosenId));
-  const ready = machine && !machineObstacle(job, machine, now) ? machine : undefined;
+  const dispatch = latest?.id === dismissedId ? undefined : latest;
+  const machine = machines.find(({ id }) => id === (dispatch?.machineId ?? selectedId));
+  const readyMachine = machine && !machineObstacle(job, machine, now) ? machine : undefined;
+  const hasSendButton = !dispatch || dispatch.status === 'failed';
 
-  async function sendTo(target: Machine) {
+  async function sendProgram(target: Machine) {
     const files = filesToConfirm(job, target.id);
     if (files.length === 0 || (await confirmResend(files, target))) send(target.id, files);
   }
 
-  function chooseAgain() {
-    setSetAsideId(latest?.id);
-    setChosenId(undefined);
+  function showMachineList() {
+    setDismissedId(latest?.id);
+    setSelectedId(undefined);
   }
 
   return (
@@ -62,45 +64,39 @@ export function SendToMachine({ view, machines, listed }: Props) {
           <Actions
             jobId={job.id}
             dispatch={dispatch}
-            machine={ready}
-            held={hold !== null}
+            machine={readyMachine}
+            canSend={blockReason === null}
             busy={busy}
-            onSend={sendTo}
-            onChooseAgain={chooseAgain}
+            onSend={sendProgram}
+            onChooseAgain={showMachineList}
           />
         </>
       }
     >
-      <HoldNotice hold={hold} jobId={job.id} />
-      {job.plate && (
-        <Text quiet>
-          {t('dispatch.forPlate', {
-            plateId: job.plate.plateId,
-            heatNo: job.plate.heatNo,
-            thickness: formatMm(job.plate.actualThickness),
-          })}
-        </Text>
+      {(hasSendButton || blockReason === 'plateRefused') && (
+        <HoldNotice hold={blockReason} jobId={job.id} />
       )}
       {dispatch ? (
         <>
           {machine && <MachineCard job={job} machine={machine} now={now} />}
           <Outcome job={job} dispatch={dispatch} />
           <Steps dispatch={dispatch} />
+          <PlateSummary view={view} />
         </>
       ) : (
-        <MachineList
-          job={job}
-          machines={machines}
-          now={now}
-          chosen={ready}
-          onChoose={setChosenId}
-        />
+        <>
+          <PlateSummary view={view} />
+          <MachineList
+            job={job}
+            machines={machines}
+            now={now}
+            chosen={readyMachine}
+            onChoose={setSelectedId}
+          />
+        </>
       )}
       {job.heldFiles.some(file => file.machineId !== dispatch?.machineId) && (
         <HeldFiles job={job} />
-      )}
-      {dispatch?.status === 'acknowledged' && !hold && (
-        <Button label={t('dispatch.sendAgain')} variant="secondary" onPress={chooseAgain} />
       )}
     </Screen>
   );
