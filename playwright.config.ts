@@ -1,10 +1,11 @@
 import { defineConfig } from '@playwright/test';
+import { getChromiumOptions } from './dev/chromium';
 import { APP_PORT, HOST } from './dev/emulatorEnv';
-import { findChromium } from './dev/prerequisites';
 
 // `npm run test:e2e` starts the app and the emulators. Beside `npm run dev`, run `npx playwright test`.
 export default defineConfig({
   testDir: 'test/e2e',
+  fullyParallel: true,
   workers: 3,
   timeout: 120_000,
   expect: { timeout: 20_000 },
@@ -15,6 +16,6 @@ export default defineConfig({
     locale: 'en-GB',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: getChromiumOptions(),
   },
 });

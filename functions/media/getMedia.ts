@@ -16,9 +16,10 @@ async function keyAt(place: MediaPlace, caller: User): Promise<string | null> {
   }
 }
 
-export const getMedia: Handler<'getMedia'> = async (place, { caller }) => {
-  if (!isPerson(caller) && place.field !== 'programKey') throw new Refusal('notAllowed');
-  const key = await keyAt(place, caller);
-  if (!key) throw new Refusal('notFound');
-  return { base64: (await readMedia(key)).toString('base64') };
+export const getMedia: Handler<'getMedia'> = async (input, { caller }) => {
+  if (!isPerson(caller) && input.field !== 'programKey') throw new Refusal('notAllowed');
+  const key = await keyAt(input, caller);
+  const bytes = key ? await readMedia(key) : null;
+  if (!bytes) throw new Refusal('notFound');
+  return { base64: bytes.toString('base64') };
 };

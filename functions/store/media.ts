@@ -26,9 +26,9 @@ export async function putMedia(bytes: Uint8Array): Promise<string> {
   return key;
 }
 
-export async function readMedia(key: string): Promise<Buffer> {
+/** Returns null when the stored chunks are missing or do not hash to `key`. */
+export async function readMedia(key: string): Promise<Buffer | null> {
   const { docs } = await chunks(key).get();
   const bytes = Buffer.concat(docs.map(chunk => chunk.get('bytes') as Buffer));
-  if (sha256(bytes) !== key) throw new Error(`Stored media ${key} is missing or damaged.`);
-  return bytes;
+  return sha256(bytes) === key ? bytes : null;
 }

@@ -3,6 +3,7 @@ import { Unanswered } from '@api/unanswered';
 import type { NestingJob } from '@core/jobs/records';
 import { Refusal } from '@core/refusal';
 import type { User } from '@core/shop/records';
+import { isOffline } from '@/stores';
 import { cacheLimitBytes, drawings, jobDrawingKey } from './drawings';
 import { offlineFlowSources } from './flowSources';
 import * as jobs from './jobSources';
@@ -32,24 +33,26 @@ async function downloadJob(job: NestingJob) {
   ]);
 }
 
-/** As many jobs as the cache can hold together, in order: one more would push out the first. */
-function fitting(open: NestingJob[]): NestingJob[] {
-  const counted = new Set<string>();
-  let room = cacheLimitBytes();
-  return open.filter(({ drawingKey, drawingBytes }) => {
-    if (counted.has(drawingKey)) return true;
-    if (drawingBytes > room) return false;
-    counted.add(drawingKey);
-    room -= drawingBytes;
+/** Selects, in order, the jobs whose drawings fit the cache together, so that none evicts another. */
+function selectJobsWithinCacheLimit(openJobs: NestingJob[]): NestingJob[] {
+  const selectedKeys = new Set<string>();
+  let freeBytes = cacheLimitBytes();
+  return openJobs.filter(({ drawingKey, drawingBytes }) => {
+    if (selectedKeys.has(drawingKey)) return true;
+    if (drawingBytes > freeBytes) return false;
+    selectedKeys.add(drawingKey);
+    freeBytes -= drawingBytes;
     return true;
   });
 }
+
+const isServerError = (error: unknown) => error instanceof Unanswered || error instanceof Refusal;
 
 /** Saves a workshop's open jobs on the device, with all that their screens and forms read. */
 export async function downloadJobs(user: User, workshopId: string) {
   useDownloadProgress.setState({ saved: 0, total: 0 });
   try {
-    const [open] = await Promise.all([
+    const [openJobs] = await Promise.all([
       download(listSource({ ...jobs.jobsQuery(workshopId, jobs.OPEN_JOBS), limit: MOST_JOBS })),
       downloadAll([
         shop.companySource,
@@ -59,16 +62,25 @@ export async function downloadJobs(user: User, workshopId: string) {
         ...offlineFlowSources(user),
       ]),
     ]);
-    const chosen = fitting(open);
-    useDownloadProgress.setState({ total: chosen.length });
-    for (const job of chosen) {
-      await downloadJob(job);
-      useDownloadProgress.setState(({ saved }) => ({ saved: saved + 1 }));
+    const selectedJobs = selectJobsWithinCacheLimit(openJobs);
+    useDownloadProgress.setState({ total: selectedJobs.length });
+
+    let savedCount = 0;
+    for (const job of selectedJobs) {
+      try {
+        await downloadJob(job);
+        useDownloadProgress.setState({ saved: ++savedCount });
+      } catch (error) {
+        // One job with a missing drawing must not block the jobs after it.
+        if (!isServerError(error) || isOffline()) throw error;
+      }
     }
-    return { saved: chosen.length, leftOut: open.length - chosen.length };
+    return {
+      savedCount,
+      failedCount: selectedJobs.length - savedCount,
+      overLimitCount: openJobs.length - selectedJobs.length,
+    };
   } catch (error) {
-    throw error instanceof Unanswered || error instanceof Refusal
-      ? error
-      : new QueueError('notSaved');
+    throw isServerError(error) ? error : new QueueError('notSaved');
   }
 }

@@ -31,3 +31,22 @@ export const aCutReport = (shop, job, lines, fields = {}) => ({
   endedAt: Date.now(),
   ...fields,
 });
+
+export const submitCutReport = (shop, job, lines) =>
+  actAs(shop.users.operator).call('submitCutReport', aCutReport(shop, job, lines));
+
+export const dispatchJob = (shop, job) =>
+  actAs(shop.users.operator).call('dispatchJob', {
+    id: randomUUID(),
+    jobId: job.id,
+    machineId: shop.machines[job.machineType].id,
+  });
+
+/** Dispatches `job` and acknowledges it through the gateway's calls, without running a gateway. */
+export async function deliverProgram(shop, job) {
+  const { id: dispatchId } = await dispatchJob(shop, job);
+  const gatewayApi = actAs(shop.users.gateway);
+  const claim = { instanceId: 'test', runId: 'test' };
+  await gatewayApi.call('claimDispatch', { dispatchId, claim });
+  await gatewayApi.call('answerDispatch', { dispatchId, claim, outcome: 'acknowledged' });
+}

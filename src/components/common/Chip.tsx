@@ -13,13 +13,19 @@ interface Props {
   /** One of several, any of several, or a chip that opens a sheet of choices. */
   kind?: 'radio' | 'checkbox' | 'menu';
   icon?: LucideIcon;
+  disabled?: boolean;
 }
 
-export function Chip({ label, selected, onPress, kind = 'radio', icon: Icon }: Props) {
+export function Chip({ label, selected, onPress, kind = 'radio', icon: Icon, disabled }: Props) {
   const ink = selected ? colors.onDark : colors.text;
   const access = kind === 'menu' ? {} : { role: kind, 'aria-checked': selected };
   return (
-    <Touchable {...access} onPress={onPress} style={[styles.chip, selected && styles.selected]}>
+    <Touchable
+      {...access}
+      disabled={disabled}
+      onPress={onPress}
+      style={[styles.chip, selected && styles.selected]}
+    >
       {Icon && <Icon size={18} color={ink} />}
       <Text variant="label" color={ink} numberOfLines={1}>
         {label}

@@ -7,7 +7,9 @@ import {
   type ScrollViewProps,
   type View,
 } from 'react-native';
-import { space } from '@/constants';
+
+/** Points kept visible below the focused field, for its error message or the thickness gauge. */
+const FOCUSED_FIELD_MARGIN = 96;
 
 /** A page's scroll view. When the keyboard shrinks it, the focused field stays in sight. */
 export function FormScroll({ ref, ...props }: ScrollViewProps & { ref?: Ref<ScrollView> }) {
@@ -16,10 +18,10 @@ export function FormScroll({ ref, ...props }: ScrollViewProps & { ref?: Ref<Scro
   const offset = useRef(0);
   useImperativeHandle(ref, () => scroll.current!);
 
-  function revealFocused(visibleHeight: number) {
+  function scrollToFocusedField(visibleHeight: number) {
     TextInput.State.currentlyFocusedInput()?.measureLayout(content.current, (_x, y, _w, height) => {
-      const needed = y + height + space.xxl - visibleHeight;
-      if (needed > offset.current) scroll.current?.scrollTo({ y: needed });
+      const minOffset = y + height + FOCUSED_FIELD_MARGIN - visibleHeight;
+      if (minOffset > offset.current) scroll.current?.scrollTo({ y: minOffset });
     });
   }
 
@@ -38,7 +40,7 @@ export function FormScroll({ ref, ...props }: ScrollViewProps & { ref?: Ref<Scro
         props.onScroll?.(event);
       }}
       onLayout={event => {
-        if (Keyboard.isVisible()) revealFocused(event.nativeEvent.layout.height);
+        if (Keyboard.isVisible()) scrollToFocusedField(event.nativeEvent.layout.height);
         props.onLayout?.(event);
       }}
     />

@@ -29,6 +29,8 @@ export function SelectField<Value>({ choices, value, onChange, ...text }: Props<
     <FieldFrame {...text}>
       <Touchable
         aria-label={`${text.label}: ${shown}`}
+        // The sheet keeps the choices that it opened with, so it must not open before they load.
+        disabled={choices.length === 0}
         onPress={open}
         style={[fieldStyles.box, styles.box, Boolean(text.error) && fieldStyles.invalid]}
       >

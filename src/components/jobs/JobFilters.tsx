@@ -46,6 +46,7 @@ export function JobFilters({ workshopId, filter, onChange }: Props) {
         kind="menu"
         label={filter.machine?.code ?? t('common.machine')}
         selected={filter.machine !== null}
+        disabled={machines.length === 0}
         onPress={chooseMachine}
       />
       {OPEN_STATUSES.map(status => statusChip(status))}

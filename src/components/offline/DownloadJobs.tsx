@@ -27,9 +27,17 @@ export function DownloadJobs() {
     <>
       <Text quiet>{running && total > 0 ? progress : t('offline.download.about')}</Text>
       {running && <Progress label={progress} share={total && saved / total} />}
-      {result && <Notice tone="good" text={t('offline.download.done', { count: result.saved })} />}
-      {result && result.leftOut > 0 && (
-        <Notice tone="warning" text={t('offline.download.leftOut', { count: result.leftOut })} />
+      {result && (
+        <Notice tone="good" text={t('offline.download.done', { count: result.savedCount })} />
+      )}
+      {result && result.failedCount > 0 && (
+        <Notice tone="danger" text={t('offline.download.failed', { count: result.failedCount })} />
+      )}
+      {result && result.overLimitCount > 0 && (
+        <Notice
+          tone="warning"
+          text={t('offline.download.leftOut', { count: result.overLimitCount })}
+        />
       )}
       <ErrorNotice error={error} />
       <NeedsNetwork />

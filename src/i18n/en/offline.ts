@@ -37,6 +37,8 @@ export const offline = {
     progress: 'Saved {{saved}} of {{total}} jobs',
     done_one: '{{count}} job will open offline.',
     done_other: '{{count}} jobs will open offline.',
+    failed_one: '{{count}} job could not be downloaded. Try again.',
+    failed_other: '{{count}} jobs could not be downloaded. Try again.',
     leftOut_one: '{{count}} job does not fit the drawing cache. Raise its limit in Settings.',
     leftOut_other: '{{count}} jobs do not fit the drawing cache. Raise its limit in Settings.',
   },

@@ -37,6 +37,8 @@ export const offline: typeof english = {
     progress: '已保存 {{saved}} / {{total}} 个任务',
     done_one: '{{count}} 个任务可离线打开。',
     done_other: '{{count}} 个任务可离线打开。',
+    failed_one: '有 {{count}} 个任务未能下载，请重试。',
+    failed_other: '有 {{count}} 个任务未能下载，请重试。',
     leftOut_one: '有 {{count}} 个任务超出图纸缓存上限，请在设置中调高上限。',
     leftOut_other: '有 {{count}} 个任务超出图纸缓存上限，请在设置中调高上限。',
   },

@@ -1,7 +1,7 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useTranslation } from 'react-i18next';
 import { Button, Figures, IconButton, Screen, WaitingScreen } from '@/components/common';
-import { HeldFiles } from '@/components/dispatch';
+import { DispatchStatus, HeldFiles } from '@/components/dispatch';
 import { JobDrawing } from '@/components/drawing';
 import {
   CutProgress,
@@ -61,6 +61,7 @@ function Job({ view }: { view: JobView }) {
       footer={main && <Button label={main.label} icon={main.icon} onPress={main.open} />}
     >
       <UnsentWork view={view} />
+      <DispatchStatus job={job} />
       <JobSteps view={view} />
       <CutProgress job={job} />
       <PartList view={view} />

@@ -9,15 +9,24 @@ import { compile, type Source } from './sources';
 const READ_TIMEOUT_MS = 15_000;
 const RELISTEN_MS = 10_000;
 
-async function serverAnswer<Value>(source: Source<Value>): Promise<Value> {
-  const stops: (() => void)[] = [];
-  const answer = new Promise<Value>((resolve, reject) => {
-    const giveUpIfOffline = () => isOffline() && reject(new Unanswered('offline'));
-    stops.push(source.listen(resolve, error => reject(new Unanswered(error.code))));
-    stops.push(useConnection.subscribe(giveUpIfOffline));
-    giveUpIfOffline();
+/**
+ * Resolves with the first server snapshot of `source`. With `failWhenOffline` it rejects as soon as
+ * the connection status is `offline`; otherwise only after READ_TIMEOUT_MS.
+ */
+async function fetchFromServer<Value>(source: Source<Value>, { failWhenOffline = false } = {}) {
+  const unsubscribers: (() => void)[] = [];
+  const snapshot = new Promise<Value>((resolve, reject) => {
+    unsubscribers.push(source.listen(resolve, error => reject(new Unanswered(error.code))));
+    if (!failWhenOffline) return;
+    const rejectIfOffline = () => isOffline() && reject(new Unanswered('offline'));
+    unsubscribers.push(useConnection.subscribe(rejectIfOffline));
+    rejectIfOffline();
   });
-  return within(READ_TIMEOUT_MS, answer).finally(() => stops.forEach(stop => stop()));
+  try {
+    return await within(READ_TIMEOUT_MS, snapshot);
+  } finally {
+    unsubscribers.forEach(unsubscribe => unsubscribe());
+  }
 }
 
 /** The stored copy at once, else the server's answer, else what other copies can tell. */
@@ -25,7 +34,7 @@ export async function read<Value>(source: Source<Value>): Promise<Value> {
   const copy = await readCopy(source);
   if (copy !== undefined) return copy;
   try {
-    return await serverAnswer(source);
+    return await fetchFromServer(source, { failWhenOffline: true });
   } catch (error) {
     const found = await readFromOtherCopies(source);
     if (found === undefined) throw error;
@@ -35,7 +44,7 @@ export async function read<Value>(source: Source<Value>): Promise<Value> {
 
 /** The server's answer, once its copy is on the device. */
 export async function download<Value>(source: Source<Value>): Promise<Value> {
-  const value = await serverAnswer(source);
+  const value = await fetchFromServer(source);
   await saveCopy(source, value);
   return value;
 }

@@ -4,7 +4,7 @@ import { HOUR, MINUTE } from '@core/shop/time';
 import { actAs } from '@dev/actAs';
 import { store } from '@functions/store';
 import { aJob, aShop, refusal } from '../../support/shop';
-import { aCutReport, confirmPlate } from '../../support/work';
+import { aCutReport, confirmPlate, deliverProgram, dispatchJob } from '../../support/work';
 
 let shop;
 let job;
@@ -185,20 +185,6 @@ describe('reverseCutReport', () => {
 });
 
 describe('closeJob', () => {
-  const dispatchJob = () =>
-    callAs('operator', 'dispatchJob', {
-      id: randomUUID(),
-      jobId: job.id,
-      machineId: shop.machines.plasma.id,
-    });
-
-  async function deliverProgram() {
-    const { id: dispatchId } = await dispatchJob();
-    const claim = { instanceId: 'test', runId: 'test' };
-    await callAs('gateway', 'claimDispatch', { dispatchId, claim });
-    await callAs('gateway', 'answerDispatch', { dispatchId, claim, outcome: 'acknowledged' });
-  }
-
   test('a cut job closes without a reason', async () => {
     await submitReport([[flange, 5]]);
     await submitReport([[gusset, 2]]);
@@ -211,13 +197,13 @@ describe('closeJob', () => {
   });
 
   test('is refused while a dispatch is active', async () => {
-    await dispatchJob();
+    await dispatchJob(shop, job);
     const closing = closeJob({ reason: 'Re-nested' });
     await expect(closing).rejects.toMatchObject(refusal('closeWaitsForDispatch'));
   });
 
   test('is refused until the machine that holds the program is confirmed', async () => {
-    await deliverProgram();
+    await deliverProgram(shop, job);
     const closing = closeJob({ reason: 'Re-nested' });
     await expect(closing).rejects.toMatchObject(refusal('closeUnconfirmed', { machine: 'PL-1' }));
 
