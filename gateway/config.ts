@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { readFileSync, realpathSync } from 'node:fs';
 import { hostname } from 'node:os';
 import { z } from 'zod';
@@ -8,8 +9,10 @@ import { hashOf } from './hash';
 
 const text = z.string().trim().min(1);
 const code = text.max(100);
+// JSON reads the single backslashes of "C:\nc\torch" as a line feed and a tab.
+const localPath = text.regex(/^\P{Cc}*$/u, 'Write each \\ in a path as \\\\');
 
-const folderSettings = z.strictObject({ code, link: z.literal('folder'), path: text });
+const folderSettings = z.strictObject({ code, link: z.literal('folder'), path: localPath });
 
 const ftpSettings = z.strictObject({
   code,
@@ -24,7 +27,7 @@ const ftpSettings = z.strictObject({
 const ftpsSettings = ftpSettings.extend({
   link: z.literal('ftps'),
   implicit: z.boolean().optional(),
-  certificate: text.optional(),
+  certificate: localPath.optional(),
 });
 
 const machineSettings = z.discriminatedUnion('link', [folderSettings, ftpSettings, ftpsSettings]);
@@ -55,9 +58,16 @@ export function readConfig(file: string): GatewayConfig {
   return parsed.data;
 }
 
+/** Accepts a byte order mark, and the UTF-16 that Windows PowerShell writes by default. */
+function readText(file: string): string {
+  const bytes = readFileSync(file);
+  if (bytes[0] === 0xff && bytes[1] === 0xfe) return new TextDecoder('utf-16le').decode(bytes);
+  if (!isUtf8(bytes)) throw new Error(`${file} is not UTF-8. Save it with that encoding.`);
+  return new TextDecoder().decode(bytes);
+}
+
 function readJson(file: string): unknown {
-  // The decoder drops the byte order mark that Notepad writes.
-  const json = new TextDecoder().decode(readFileSync(file));
+  const json = readText(file);
   try {
     return JSON.parse(json);
   } catch (error) {

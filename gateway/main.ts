@@ -7,7 +7,7 @@ import { openCloud } from './cloud';
 import { instanceIdOf, readConfig } from './config';
 import { messageOf } from './failure';
 import { startGateway, type GatewayOptions } from './gateway';
-import { linkTo } from './links';
+import { createLink } from './links';
 import { untilAnswered } from './patience';
 
 type Setup = Omit<GatewayOptions, 'log'>;
@@ -16,7 +16,7 @@ function setUp(configFile: string): Setup {
   const config = readConfig(configFile);
   const machines = config.machines.map(machine => ({
     code: machine.code,
-    link: linkTo(machine, dirname(configFile)),
+    link: createLink(machine, dirname(configFile)),
   }));
   return { cloud: openCloud(config), machines, instanceId: instanceIdOf(configFile) };
 }

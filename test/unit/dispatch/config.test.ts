@@ -24,6 +24,21 @@ test('reads a file as Notepad saves it', () => {
   expect(readConfig(saved(text))).toEqual(config);
 });
 
+test('reads UTF-16 with a byte order mark', () => {
+  const bytes = Buffer.from(`\ufeff${JSON.stringify(config)}`, 'utf16le');
+  expect(readConfig(saved(bytes))).toEqual(config);
+});
+
+test('rejects a legacy encoding instead of corrupting a path', () => {
+  const bytes = Buffer.from('{ "path": "Größe" }', 'latin1');
+  expect(() => readConfig(saved(bytes))).toThrow('is not UTF-8');
+});
+
+test('rejects a path whose single backslashes were parsed as JSON escapes', () => {
+  const json = JSON.stringify({ ...config, machines: [{ ...plasma, path: 'C:\nc\torch' }] });
+  expect(() => readConfig(saved(json))).toThrow('Write each \\ in a path');
+});
+
 test.each([
   ['a misspelt key', [{ ...laser, pasword: 'x' }], /"pasword"[^]*machines\[0]/],
   ['an unknown link', [{ ...laser, link: 'sftp' }], /machines\[0]\.link/],

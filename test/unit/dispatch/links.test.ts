@@ -1,4 +1,4 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID, X509Certificate } from 'node:crypto';
 import * as fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -6,7 +6,7 @@ import { Writable } from 'node:stream';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { failureOf } from '@gateway/failure';
 import { hashOf } from '@gateway/hash';
-import { linkTo } from '@gateway/links';
+import { createLink } from '@gateway/links';
 import { MachineLine } from '@gateway/machineLine';
 import { timeLimit } from '@gateway/patience';
 import { createCertificate } from '../../support/certificate';
@@ -29,7 +29,7 @@ function aMachine(server, settings, meddle = () => ({})) {
   const name = randomUUID();
   const folder = join(root, name);
   fs.mkdirSync(folder);
-  const link = linkTo({ ...server.login, path: server.getRemotePath(name), ...settings }, root);
+  const link = createLink({ ...server.login, path: server.getRemotePath(name), ...settings }, root);
   const visit = (work, signal) => link.visit(real => work({ ...real, ...meddle(real) }), signal);
   const line = new MachineLine('PL-1', { ...link, visit }, 'instance');
   lines.push(line);
@@ -162,6 +162,13 @@ describe('an FTP server that', () => {
     expect(onLogin).not.toHaveBeenCalled();
   });
 
+  test('has its certificate configured in DER format passes the check', async () => {
+    const derPath = join(root, 'certificate.cer');
+    fs.writeFileSync(derPath, new X509Certificate(fs.readFileSync(certificatePath)).raw);
+    const { line } = aMachine(ftp, { link: 'ftps', certificate: derPath });
+    await expect(line.check()).resolves.toBeUndefined();
+  });
+
   test('hangs up in the middle of the file loses the link', async () => {
     ftp.server.prependListener('login', ({ connection }) =>
       setImmediate(() => {
@@ -183,6 +190,12 @@ describe('an FTP server that', () => {
     });
     expect(await aMachine(ftp, { link: 'ftp' }).send()).toBe(failure);
   });
+});
+
+test('an invalid certificate is reported with its machine and path', () => {
+  fs.writeFileSync(join(root, 'invalid.pem'), 'not a certificate');
+  const settings = { code: 'LS-1', link: 'ftps', certificate: 'invalid.pem' };
+  expect(() => createLink(settings, root)).toThrow(/^LS-1: cannot read certificate .*invalid\.pem/);
 });
 
 test('a name with a path in it is never written', async () => {
