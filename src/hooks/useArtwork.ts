@@ -1,11 +1,13 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { fromByteArray } from 'base64-js';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { Unanswered, within } from '@api/unanswered';
 import { decodeDrawing } from '@core/drawing/codec';
 import type { Drawing } from '@core/drawing/types';
 import type { NestingJob, Part } from '@core/jobs/records';
 import type { MediaKey } from '@core/media/calls';
 import { drawings, jobDrawingKey } from '@/services/drawings';
+import { isOffline, useOffline } from '@/stores';
 import type { Loadable } from './useSource';
 
 export interface Picture {
@@ -28,6 +30,8 @@ export class DamagedDrawing extends Error {}
 
 /** A picture has no scale. This one stops its zoom where a pixel is a few points wide. */
 const MM_PER_PIXEL = 0.1;
+/** Enough for a cache read. On Wi-Fi with no uplink, a download would hang for two minutes. */
+const OFFLINE_TIMEOUT_MS = 8000;
 
 function pictureFrom(bytes: Uint8Array, facts: NonNullable<NestingJob['picture']>): Artwork {
   const { type, width, height } = facts;
@@ -40,8 +44,9 @@ function pictureFrom(bytes: Uint8Array, facts: NonNullable<NestingJob['picture']
   };
 }
 
-async function load(key: MediaKey, picture: NestingJob['picture']): Promise<Artwork> {
-  const bytes = await drawings().get(key);
+async function loadArtwork(key: MediaKey, picture: NestingJob['picture']): Promise<Artwork> {
+  const request = drawings().get(key);
+  const bytes = await (isOffline() ? within(OFFLINE_TIMEOUT_MS, request) : request);
   try {
     return picture ? pictureFrom(bytes, picture) : decodeDrawing(bytes);
   } catch {
@@ -52,12 +57,20 @@ async function load(key: MediaKey, picture: NestingJob['picture']): Promise<Artw
 function useArtwork(key: MediaKey | null, picture: NestingJob['picture']): ArtworkLoad {
   const query = useQuery({
     queryKey: ['artwork', key?.content],
-    queryFn: key ? () => load(key, picture) : skipToken,
+    queryFn: key ? () => loadArtwork(key, picture) : skipToken,
     staleTime: Infinity,
-    // Each opening reads the device's copy again, which is what marks it as recently used.
+    // Each mount reads the file cache again, which updates its LRU order.
     gcTime: 0,
     structuralSharing: false,
   });
+  const offline = useOffline();
+  const retryDownload = useEffectEvent(() => {
+    if (query.error instanceof Unanswered) void query.refetch();
+  });
+  useEffect(() => {
+    if (!offline) retryDownload();
+  }, [offline]);
+
   const [undecodable, setUndecodable] = useState<Artwork>();
   const failed = query.data !== undefined && query.data === undecodable;
   const error = query.error ?? (failed ? new DamagedDrawing() : null);
