@@ -2,45 +2,64 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Page } from '@playwright/test';
 import type { Point } from '@core/drawing/types';
 
-/** A phone's screen reports about 120 times a second. */
-const REPORT_MS = 8;
+/** A touchscreen samples at about 120 Hz. */
+const SAMPLE_INTERVAL_MS = 8;
 
-/** Real touches in Chromium. Playwright's own touchscreen can only tap. */
-export async function fingersOn(page: Page) {
-  const chromium = await page.context().newCDPSession(page);
-  const send = (type: 'touchStart' | 'touchMove' | 'touchEnd', points: Point[]) =>
-    chromium.send('Input.dispatchTouchEvent', {
+type TouchType = 'touchStart' | 'touchMove' | 'touchEnd';
+
+/** Multi-touch input for Chromium. Playwright's own touchscreen can only tap. */
+export async function createTouchDriver(page: Page) {
+  const session = await page.context().newCDPSession(page);
+  const sendTouch = (type: TouchType, points: Point[], timeMs = Date.now()) =>
+    session.send('Input.dispatchTouchEvent', {
       type,
       touchPoints: points.map(({ x, y }, id) => ({ x, y, id })),
+      timestamp: timeMs / 1000,
     });
 
-  /** Puts fingers down, moves them by `at` as its share runs from 0 to 1, and lifts them. */
-  async function stroke(ms: number, at: (share: number) => Point[], restMs = 0) {
-    await send('touchStart', at(0));
-    const start = performance.now();
-    // A screen does not wait for a busy page, so neither do these reports.
-    const reports = [];
-    for (let share = 0; share < 1;) {
-      await sleep(REPORT_MS);
-      share = Math.min(1, (performance.now() - start) / ms);
-      reports.push(send('touchMove', at(share)));
+  /**
+   * Moves the pointers as `progress` runs from 0 to 1, holds them for `holdMs`, and lifts them.
+   * As on a touchscreen, samples have evenly spaced timestamps and do not wait for a busy page.
+   */
+  async function runGesture(
+    getPoints: (progress: number) => Point[],
+    durationMs: number,
+    holdMs = 0,
+  ) {
+    await sendTouch('touchStart', getPoints(0));
+    const sampleCount = Math.ceil(durationMs / SAMPLE_INTERVAL_MS);
+    const moves = [];
+    let timeMs = Date.now();
+    for (let sample = 1; sample <= sampleCount; sample++) {
+      timeMs += SAMPLE_INTERVAL_MS;
+      await sleep(Math.max(0, timeMs - Date.now()));
+      moves.push(sendTouch('touchMove', getPoints(sample / sampleCount), timeMs));
     }
-    if (restMs > 0) await Promise.all(reports).then(() => sleep(restMs));
-    await Promise.all([...reports, send('touchEnd', [])]);
+    await Promise.all([...moves, sleep(holdMs)]);
+    await sendTouch('touchEnd', [], timeMs + holdMs);
   }
 
-  const pinch = ({ x, y }: Point, fromGap: number, toGap: number, ms = 300) =>
-    stroke(ms, share => {
-      const half = (fromGap + (toGap - fromGap) * share) / 2;
+  const sendPinch = ({ x, y }: Point, startSpan: number, endSpan: number, durationMs = 300) =>
+    runGesture(progress => {
+      const halfSpan = (startSpan + (endSpan - startSpan) * progress) / 2;
       return [
-        { x: x - half, y },
-        { x: x + half, y },
+        { x: x - halfSpan, y },
+        { x: x + halfSpan, y },
       ];
-    });
+    }, durationMs);
 
-  /** With no rest before the finger lifts, it is a fling. */
-  const drag = (from: Point, by: Point, ms = 200, restMs = 0) =>
-    stroke(ms, share => [{ x: from.x + by.x * share, y: from.y + by.y * share }], restMs);
+  /** With a `holdMs` of 0, the drag ends as a fling. */
+  const sendDrag = (start: Point, offset: Point, durationMs = 200, holdMs = 0) =>
+    runGesture(
+      progress => [{ x: start.x + offset.x * progress, y: start.y + offset.y * progress }],
+      durationMs,
+      holdMs,
+    );
 
-  return { pinch, drag };
+  async function sendDoubleTap(point: Point) {
+    const sendTap = () => [sendTouch('touchStart', [point]), sendTouch('touchEnd', [])];
+    await Promise.all([...sendTap(), ...sendTap()]);
+  }
+
+  return { sendPinch, sendDrag, sendDoubleTap };
 }

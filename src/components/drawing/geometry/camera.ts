@@ -39,7 +39,8 @@ const MIN_ZOOM_RANGE = 4;
 const MAX_OVERSHOOT = 1.4;
 /** A focused piece spans this fraction of the viewport, which leaves its neighbours visible. */
 const FOCUS_FRACTION = 0.4;
-const FOCUS_MARGIN = 32;
+/** The fraction of the viewport that may then lie beyond an edge of the plate. */
+const FOCUS_MARGIN = 0.15;
 
 export const getViewportSize = ({ width, height, top, right, bottom }: Frame): Size => ({
   width: width - right,
@@ -111,7 +112,7 @@ export function focusCamera(box: Box, { bounds, frame }: Range): Camera {
   const mmPerPoint = fitCamera(box, frame, 0).mmPerPoint / FOCUS_FRACTION;
   const viewport = getViewportSize(frame);
   function clampCentre(centre: number, min: number, max: number, viewportLength: number) {
-    const inset = Math.min((viewportLength / 2 - FOCUS_MARGIN) * mmPerPoint, (max - min) / 2);
+    const inset = Math.min(viewportLength * (0.5 - FOCUS_MARGIN) * mmPerPoint, (max - min) / 2);
     return Math.min(Math.max(centre, min + inset), max - inset);
   }
   const { x, y } = centreOf(box);

@@ -10,7 +10,7 @@ import { Ink } from './Canvas';
 import { PieceLines } from './Lines';
 import { colorOfPart, traceBox, type LayerProps } from './Plate';
 
-/** In points. A selected piece that is smaller than this gets a ring of this radius. */
+/** In points. A selected piece that fits inside this ring is too small to find without it. */
 const RING_RADIUS = 20;
 
 /** Dims the nest, except inside the path data `cutouts`. */
@@ -20,7 +20,7 @@ export const Scrim = ({ lens, cutouts = '' }: { lens: Lens; cutouts?: string }) 
 
 function Ring({ drawing, lens, piece }: LayerProps & { piece: Piece }) {
   const box = boxOnPlate(drawing.shapes[piece.shape].outline, piece);
-  if (Math.max(widthOf(box), heightOf(box)) > RING_RADIUS * lens.mmPerPoint) return null;
+  if (Math.hypot(widthOf(box), heightOf(box)) / 2 > RING_RADIUS * lens.mmPerPoint) return null;
   const data = traceCircle(lens.project(centreOf(box)), RING_RADIUS);
   return (
     <>

@@ -7,7 +7,7 @@ import { colors, radius, space } from '@/constants';
 import { COMPOSITED } from '@/constants/canvas';
 import { getVisibleBox, type Camera, type Range } from '../geometry/camera';
 
-const LONG_SIDE = 88;
+const LONG_SIDE = 72;
 const MIN_MARKER_SIZE = 6;
 const ORIGIN_SIZE = 6;
 

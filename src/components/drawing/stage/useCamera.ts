@@ -37,8 +37,8 @@ export function useCamera(range: Range) {
     setDrawn(previous => updateSheets(previous, target, latest.current.range));
   }, []);
 
-  const scheduleRedraw = useCallback(
-    (current: Camera) => {
+  const onCameraChange = useCallback(
+    function scheduleRedraw(current: Camera) {
       // A transition yields to input, so a gesture continues while React renders the new sheet.
       const startRedraw = () => startTransition(() => redrawSheets(current));
       clearTimeout(idleTimer.current);
@@ -52,7 +52,7 @@ export function useCamera(range: Range) {
   useAnimatedReaction(
     () => camera.get(),
     (current, previous) => {
-      if (previous && current !== previous) scheduleOnRN(scheduleRedraw, current);
+      if (previous && current !== previous) scheduleOnRN(onCameraChange, current);
     },
   );
   useEffect(() => () => clearTimeout(idleTimer.current), []);
