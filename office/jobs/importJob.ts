@@ -5,7 +5,7 @@ import type { Clock } from '@core/shop/time';
 import { idFor, sha256, store } from '@functions/store';
 import { InputError } from '../csv';
 import { rounded } from '../nest/nest';
-import { choose, chooseMachineType } from './destination';
+import { resolveDestination } from './destination';
 import { findParts, type JobPart } from './parts';
 import { planNest, type NestPlan } from './planNest';
 import { weightOf } from './plateStock';
@@ -61,18 +61,15 @@ function plateFigures({ stock }: NestPlan, parts: JobPart[]) {
 /** Makes a job for each plate of a nest. A refusal is an `InputError`, and nothing was written. */
 export async function importJob(request: JobRequest, clock: Clock): Promise<Imported> {
   const plan = planNest(request);
-  const project = await choose('project', request.project);
-  const workshop = await choose('workshop', request.workshop);
-  const [machine, { parts, warnings }] = await Promise.all([
-    chooseMachineType(workshop, plan.machineType),
-    findParts(plan, project.id),
-  ]);
+  const destination = await resolveDestination(request, plan.machineType);
+  const { project, workshop, machineType } = destination;
+  const { parts, warnings } = await findParts(plan, project.id);
 
   const common: Omit<JobPlan, 'id' | 'jobNo'> = {
     ...plateFigures(plan, parts),
     projectId: project.id,
     assignedWorkshopId: workshop.id,
-    machineType: machine.machineType,
+    machineType,
     control: request.control?.trim() || null,
     dueDay: request.dueDay ?? null,
     drawingKey: sha256(plan.drawing),
@@ -82,25 +79,25 @@ export async function importJob(request: JobRequest, clock: Clock): Promise<Impo
     programKey: sha256(request.program.bytes),
     programBytes: request.program.bytes.length,
   };
-  const wanted = jobNumbers(plan.jobNo, request.plates).map(jobNo =>
+  const jobs = jobNumbers(plan.jobNo, request.plates).map(jobNo =>
     assignJob({ ...common, id: idFor('nestingJobs', jobNo), jobNo }, clock()),
   );
-  const earlier = await store.getAll(
+  const existingJobs = await store.getAll(
     'nestingJobs',
-    wanted.map(job => job.id),
+    jobs.map(job => job.id),
   );
-  await Promise.all(earlier.map((job, at) => job && checkSameJob(job, wanted[at], parts)));
+  await Promise.all(existingJobs.map((job, index) => job && checkSameJob(job, jobs[index], parts)));
 
-  const added = wanted.filter((_, at) => !earlier[at]);
+  const added = jobs.filter((_, index) => !existingJobs[index]);
   if (added.length > 0 && !request.dryRun) {
     await storeJobs(added, parts, [request.program.bytes, plan.drawing]);
   }
   return {
-    jobs: wanted.map((job, at) => earlier[at] ?? job),
+    jobs: jobs.map((job, index) => existingJobs[index] ?? job),
     added,
     parts,
     project,
     workshop,
-    warnings: [...plan.warnings, ...warnings, ...machine.warnings],
+    warnings: [...plan.warnings, ...warnings, ...destination.warnings],
   };
 }

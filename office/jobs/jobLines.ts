@@ -11,18 +11,26 @@ export interface JobLine {
   qty: number;
   figure?: Figure;
   listed?: ListedPart;
+  revision?: string | null;
+  /** Set where `partNo` is this name plus a generated suffix. */
+  baseName?: string;
 }
 
-export const listedLine = (listed: ListedPart): JobLine => ({
+export const buildListedLine = (listed: ListedPart): JobLine => ({
   partNo: listed.partNo,
   qty: listed.qty,
+  revision: listed.revision,
   listed,
 });
 
-function drawnLines(pieces: NamedPiece[]): JobLine[] {
+function buildDrawnLines(pieces: NamedPiece[], list: ListedPart[]): JobLine[] {
   const { compare } = new Intl.Collator('en', { numeric: true });
   return byPartNo(pieces)
-    .map(same => ({ partNo: same[0].partNo!, qty: same.length, figure: same[0].shape }))
+    .map(group => {
+      const { partNo, shape, baseName } = group[0];
+      const revision = list.find(row => row.partNo === baseName)?.revision;
+      return { partNo: partNo!, qty: group.length, figure: shape, baseName, revision };
+    })
     .sort((a, b) => compare(a.partNo, b.partNo));
 }
 
@@ -33,28 +41,38 @@ function plainWarning(plain: NamedPiece[]): string {
   return `No part number could be matched to the pieces at ${places}, so they are drawn plain.${reading}`;
 }
 
-/** The nest says how many of each part are cut. The list fills in for pieces that went unmatched. */
-export function linesOfNest(pieces: NamedPiece[], list: ListedPart[] = []) {
-  const drawn = new Map(drawnLines(pieces).map(line => [line.partNo, line]));
-  const plain = pieces.filter(piece => !piece.partNo);
-  const countOf = (row: ListedPart) => drawn.get(row.partNo)?.qty ?? 0;
-  const missing = list.reduce((sum, row) => sum + Math.max(0, row.qty - countOf(row)), 0);
-
-  const listed = list.map(row => ({
-    ...listedLine(row),
-    qty: missing <= plain.length ? Math.max(row.qty, countOf(row)) : countOf(row),
-    figure: drawn.get(row.partNo)?.figure,
-  }));
-  const recounted = list.flatMap(({ partNo, qty }, at) =>
-    qty === listed[at].qty ? [] : `${partNo} (${qty} listed, ${listed[at].qty} in the nest)`,
+/** Quantities come from the nest. The part list supplies them only for unmatched pieces. */
+export function buildJobLines(pieces: NamedPiece[], list: ListedPart[] = []) {
+  const drawnLines = new Map(buildDrawnLines(pieces, list).map(line => [line.partNo, line]));
+  const baseNames = new Set(pieces.map(piece => piece.baseName));
+  const rows = list.filter(row => !baseNames.has(row.partNo));
+  const unmatched = pieces.filter(piece => !piece.partNo);
+  const getDrawnCount = (row: ListedPart) => drawnLines.get(row.partNo)?.qty ?? 0;
+  const missingCount = rows.reduce(
+    (sum, row) => sum + Math.max(0, row.qty - getDrawnCount(row)),
+    0,
   );
-  for (const { partNo } of list) drawn.delete(partNo);
 
-  const warnings = plain.length > 0 ? [plainWarning(plain)] : [];
-  if (recounted.length > 0) {
-    warnings.push(`The job takes the nest's count where the list differs: ${firstFew(recounted)}.`);
+  const listedLines = rows.map(row => ({
+    ...buildListedLine(row),
+    qty:
+      missingCount <= unmatched.length ? Math.max(row.qty, getDrawnCount(row)) : getDrawnCount(row),
+    figure: drawnLines.get(row.partNo)?.figure,
+  }));
+  const mismatches = rows.flatMap(({ partNo, qty }, index) =>
+    qty === listedLines[index].qty
+      ? []
+      : `${partNo} (${qty} listed, ${listedLines[index].qty} in the nest)`,
+  );
+  for (const { partNo } of rows) drawnLines.delete(partNo);
+
+  const warnings = unmatched.length > 0 ? [plainWarning(unmatched)] : [];
+  if (mismatches.length > 0) {
+    warnings.push(
+      `The job takes the nest's count where the list differs: ${firstFew(mismatches)}.`,
+    );
   }
-  const lines = [...listed.filter(line => line.qty > 0), ...drawn.values()];
+  const lines = [...listedLines.filter(line => line.qty > 0), ...drawnLines.values()];
   if (lines.length === 0) {
     throw new InputError(`The part list matches nothing in the nest. ${warnings[0]}`);
   }

@@ -9,6 +9,8 @@ export interface NamedPiece extends GroupedPiece {
   partNo: string | null;
   /** Numbers that it carries but was not given: there are several, or the list lacks them. */
   unmatched: string[];
+  /** Set where `partNo` is this name plus a generated suffix. */
+  baseName?: string;
 }
 
 interface Context {
@@ -112,11 +114,14 @@ function matchByFigures(pieces: NamedPiece[], list: ListedPart[], slack: number)
 }
 
 /** NAME-1, NAME-2 and so on, from the largest shape down. */
-function addSuffixes(name: string, pieces: NamedPiece[], taken: Set<string>): void {
+function addSuffixes(baseName: string, pieces: NamedPiece[], usedKeys: Set<string>): void {
   let suffix = 1;
-  for (const twins of byKind(pieces).sort(([a], [b]) => b.kind.area - a.kind.area)) {
-    while (taken.has(partKey(`${name}-${suffix}`))) suffix++;
-    for (const twin of twins) twin.partNo = `${name}-${suffix}`;
+  for (const group of byKind(pieces).sort(([a], [b]) => b.kind.area - a.kind.area)) {
+    while (usedKeys.has(partKey(`${baseName}-${suffix}`))) suffix++;
+    for (const piece of group) {
+      piece.partNo = `${baseName}-${suffix}`;
+      piece.baseName = baseName;
+    }
     suffix++;
   }
 }

@@ -1,5 +1,5 @@
 import { LIMITS } from '@core/fields';
-import { decimal, optional, readTable, text, wholeNumber, type Row } from '../csv';
+import { decimal, optional, quoted, readTable, text, wholeNumber, type Row } from '../csv';
 import { LONGEST_PART_NO, partKey } from './partNumbers';
 
 export const LENGTHS = { mm: 1, cm: 10, m: 1000, in: 25.4, inch: 25.4 };
@@ -37,8 +37,8 @@ export type ListedPart = Row<typeof COLUMNS>;
 const isPossible = (area: number, perimeter: number) =>
   perimeter ** 2 > 12 * area && area > perimeter / 10;
 
-export function readPartList(bytes: Uint8Array): ListedPart[] {
-  const { rows, error } = readTable(bytes, COLUMNS);
+export function readPartList(bytes: Uint8Array): { rows: ListedPart[]; warnings: string[] } {
+  const { rows, ignored, error } = readTable(bytes, COLUMNS);
   const seen = new Set<string>();
   for (const row of rows) {
     if (seen.has(partKey(row.partNo))) throw error(row, 'partNo', `${row.partNo} is listed twice.`);
@@ -48,5 +48,6 @@ export function readPartList(bytes: Uint8Array): ListedPart[] {
       throw error(row, 'area', `no part has ${figures}. Name the units, as in "Area (m2)".`);
     }
   }
-  return rows;
+  const ignoredHeaders = ignored.map(quoted).join(', ');
+  return { rows, warnings: ignoredHeaders ? [`Columns not read: ${ignoredHeaders}.`] : [] };
 }

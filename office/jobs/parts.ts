@@ -23,13 +23,13 @@ export interface JobPart {
   drawing?: Uint8Array;
 }
 
-function newPart(id: string, projectId: string, line: JobLine, plan: NestPlan): JobPart {
-  const { partNo, qty, figure, listed } = line;
+function createPart(id: string, projectId: string, line: JobLine, plan: NestPlan): JobPart {
+  const { partNo, qty, figure, revision } = line;
   const drawing = figure && encodeDrawing(partDrawing(partNo, figure));
   const part = {
     id,
     partNo,
-    revision: listed?.revision ?? null,
+    revision: revision ?? null,
     projectId,
     material: plan.stock.material,
     thickness: plan.stock.thickness,
@@ -59,33 +59,44 @@ async function changeTo(part: Part, line: JobLine, { stock, kerf }: NestPlan) {
   return (await hasItsShape(part, line, kerf)) ? null : `${partNo} has another shape`;
 }
 
-/** The record of each line's part: the one that the project has, or a new one. Writes nothing. */
+function describeChanges(changes: string[], changedLines: JobLine[]): string {
+  const baseNames = firstFew([...new Set(changedLines.flatMap(line => line.baseName ?? []))]);
+  return (
+    `On record, ${firstFew(changes)}. A changed part needs a new revision: ` +
+    "give one in the Revision column of a list of the nest's parts (--parts)." +
+    (baseNames && ` List ${baseNames} once, without a suffix.`)
+  );
+}
+
+/** Returns each line's part: the project's existing record, or a new one. Writes nothing. */
 export async function findParts(plan: NestPlan, projectId: string) {
   const { lines, stock } = plan;
   const warnings = lines.flatMap(line => checkListed(line, plan));
-  const ids = lines.map(line =>
-    idFor('parts', projectId, line.partNo, line.listed?.revision ?? ''),
-  );
-  const recorded = await store.getAll('parts', ids);
+  const ids = lines.map(line => idFor('parts', projectId, line.partNo, line.revision ?? ''));
+  const records = await store.getAll('parts', ids);
 
   const changes = await Promise.all(
-    recorded.map((part, at) => part && changeTo(part, lines[at], plan)),
+    records.map((part, index) => part && changeTo(part, lines[index], plan)),
   );
-  const changed = firstFew(changes.filter(change => change !== null));
-  if (changed) {
+  const changedLines = lines.filter((_, index) => changes[index]);
+  if (changedLines.length > 0) {
     throw new InputError(
-      `On record, ${changed}. A changed part needs a new revision: ` +
-        'give one in the Revision column of a part list (--parts).',
+      describeChanges(
+        changes.filter(change => change !== null),
+        changedLines,
+      ),
     );
   }
 
-  const parts = lines.map((line, at): JobPart => {
-    const part = recorded[at];
-    return part ? { part, qty: line.qty, isNew: false } : newPart(ids[at], projectId, line, plan);
+  const parts = lines.map((line, index): JobPart => {
+    const part = records[index];
+    return part
+      ? { part, qty: line.qty, isNew: false }
+      : createPart(ids[index], projectId, line, plan);
   });
-  const regraded = parts
+  const otherGrades = parts
     .filter(({ part }) => plain(part.material) !== plain(stock.material))
     .map(({ part }) => `${part.partNo} is made of ${part.material}`);
-  if (regraded.length > 0) warnings.push(`On record, ${firstFew(regraded)}.`);
+  if (otherGrades.length > 0) warnings.push(`On record, ${firstFew(otherGrades)}.`);
   return { parts, warnings };
 }

@@ -9,13 +9,13 @@ import type { ProgramNest } from '../nest/program/readProgram';
 import { Undrawable } from '../nest/program/Undrawable';
 import { groupShapes } from '../nest/shapes';
 import { thumbnailOf } from '../nest/thumbnail';
-import { checkLimits, linesOfNest, listedLine, type JobLine } from './jobLines';
+import { checkLimits, buildJobLines, buildListedLine, type JobLine } from './jobLines';
 import { numberPieces } from './numbering';
 import { readPartList, type ListedPart } from './partList';
 import { partKey } from './partNumbers';
 import { readPicture } from './picture';
 import { checkFit, plateBox } from './plateBox';
-import { stockOf, stockWarnings, type PlateStock } from './plateStock';
+import { resolveStock, stockWarnings, type PlateStock } from './plateStock';
 import { readInput, type JobRequest } from './request';
 import { followProgram, readDrawnNest } from './sources';
 
@@ -59,7 +59,7 @@ function jobNoOf({ jobNo, program }: JobRequest): string {
 function showNest(nest: Nest, { jobNo, stock, slack, list }: Basis): Shown {
   const context = { jobNo, material: stock.material, list, slack };
   const { pieces, suffixed } = numberPieces(groupShapes(nest.pieces), context);
-  const { lines, warnings } = linesOfNest(pieces, list);
+  const { lines, warnings } = buildJobLines(pieces, list);
   checkLimits(lines);
   if (suffixed.length > 0) {
     warnings.unshift(`Several shapes are called ${firstFew(suffixed)}, so each got a suffix.`);
@@ -99,35 +99,52 @@ function show(request: JobRequest, basis: Basis): Shown {
 
   if (!list?.length) throw new InputError('A picture needs a part list. Add one with --parts.');
   if (program?.pieces.length) readInput(request.program, () => checkFit(program, plate, slack));
-  const lines = list.map(listedLine);
+  const lines = list.map(buildListedLine);
   checkLimits(lines);
   return { drawing: drawing.bytes, picture, thumbnail: null, lines, warnings: [] };
 }
 
-/** All that a job's files say. It needs no Firebase. */
+/** Warns where the program's comments name a process other than `machineType`. */
+function describeProcessConflict(processes: MachineType[], machineType?: MachineType): string[] {
+  if (!machineType || processes.length === 0 || processes.includes(machineType)) return [];
+  return [`The program says that it was made for ${processes.join(' or ')}, not ${machineType}.`];
+}
+
+/** Reads and cross-checks a job's files. It needs no Firebase. */
 export function planNest(request: JobRequest): NestPlan {
   const jobNo = jobNoOf(request);
-  const followed = followProgram(request);
-  const program = followed instanceof Undrawable ? undefined : followed;
-  const stock = stockOf(request, program?.remarks);
+  const programResult = followProgram(request);
+  const program = programResult instanceof Undrawable ? undefined : programResult;
+  const stock = resolveStock(request, program?.remarks);
   const processes = program?.remarks.processes ?? [];
   const machineType = request.machineType ?? (processes.length === 1 ? processes[0] : undefined);
   const kerf = request.kerf ?? USUAL_KERF[machineType ?? 'plasma'];
-  const list = request.partList && readInput(request.partList, readPartList);
+  const partList = request.partList && readInput(request.partList, readPartList);
 
-  const shown = show(request, { jobNo, stock, slack: kerf + FIT_ALLOWANCE, list, program });
-  const aboutProgram =
-    followed instanceof Undrawable
-      ? [`The job has no cut path, and its program was not checked. ${followed.message}`]
-      : stockWarnings(stock, followed.remarks);
-  const followsTorch = !request.drawing && !program?.compensatesKerf;
+  const content = show(request, {
+    jobNo,
+    stock,
+    slack: kerf + FIT_ALLOWANCE,
+    list: partList?.rows,
+    program,
+  });
+  const programWarnings =
+    programResult instanceof Undrawable
+      ? [`The job has no cut path, and its program was not checked. ${programResult.message}`]
+      : stockWarnings(stock, programResult.remarks);
+  const isOffsetByKerf = !request.drawing && !program?.compensatesKerf;
   return {
-    ...shown,
+    ...content,
     jobNo,
     stock,
     machineType,
     kerf,
-    oversize: followsTorch ? (request.kerf ?? 0) / 2 : 0,
-    warnings: [...aboutProgram, ...shown.warnings],
+    oversize: isOffsetByKerf ? (request.kerf ?? 0) / 2 : 0,
+    warnings: [
+      ...programWarnings,
+      ...describeProcessConflict(processes, machineType),
+      ...(partList?.warnings ?? []),
+      ...content.warnings,
+    ],
   };
 }

@@ -9,21 +9,29 @@ export const scaled = ({ length, width }: PlateSize, by: number): PlateSize => (
   width: width * by,
 });
 
-export function checkFit(nest: Nest, plate: PlateSize, slack: number): void {
+function suggestUnit(nestSize: PlateSize, plate: PlateSize, mmPerUnit = 1): string {
+  const isFarTooLarge = !fitsOn(scaled(plate, 2), nestSize, 0);
+  if (isFarTooLarge && fitsOn(plate, scaled(nestSize, 1 / mmPerUnit), 1)) {
+    return 'Its unit may be wrong: try --units mm.';
+  }
+  if (isFarTooLarge && fitsOn(scaled(plate, MM_PER_UNIT.inch), nestSize, 1)) {
+    return `If the plate is in inches, give --plate ${plate.length}x${plate.width}in.`;
+  }
+  return 'Check --plate, and the unit (--units).';
+}
+
+export function checkFit(nest: Nest, plate: PlateSize, tolerance: number): void {
   if (nest.pieces.length === 0) {
     throw new InputError(['No closed outline was found.', ...nest.warnings].join(' '));
   }
   if (nest.plates.length > 1) {
     throw new InputError(`It shows ${nest.plates.length} plates. Export each as a job of its own.`);
   }
-  const size = sizeOf(piecesBounds(nest));
-  if (fitsOn(plate, size, slack)) return;
-  const advice =
-    fitsOn(plate, scaled(size, 1 / MM_PER_UNIT.inch), slack) && !fitsOn(scaled(plate, 2), size, 0)
-      ? 'Its unit may be wrong: try --units mm.'
-      : 'Check --plate, and the unit (--units).';
+  const nestSize = sizeOf(piecesBounds(nest));
+  if (fitsOn(plate, nestSize, tolerance)) return;
   throw new InputError(
-    `The nest of ${describeSize(size)} is larger than its plate of ${describeSize(plate)}. ${advice}`,
+    `The nest of ${describeSize(nestSize)} is larger than its plate of ${describeSize(plate)}. ` +
+      suggestUnit(nestSize, plate, nest.mmPerUnit),
   );
 }
 

@@ -39,15 +39,20 @@ export const weightOf = (area: number, { thickness, density }: PlateStock) =>
 
 export const sameThickness = (a: number, b: number) => rounded(a) === rounded(b);
 
-function needed<Value>(value: Value | undefined, flag: string): Value {
-  if (!value) throw new InputError(`Give ${flag}: the program does not say.`);
-  return value;
-}
-
-export function stockOf(request: JobRequest, remarks?: Remarks): PlateStock {
-  const material = needed(request.material?.trim() ?? remarks?.material, '--material');
-  const thickness = needed(request.thickness ?? remarks?.thickness, '--thickness');
-  const { length, width } = needed(request.plate ?? remarks?.plate, '--plate');
+/** Takes each figure from `request`, or else from the program's comments. */
+export function resolveStock(request: JobRequest, remarks?: Remarks): PlateStock {
+  const material = request.material?.trim() ?? remarks?.material;
+  const thickness = request.thickness ?? remarks?.thickness;
+  const plate = request.plate ?? remarks?.plate;
+  if (!material || !thickness || !plate) {
+    const missingFlags = [
+      !material && '--material (as S355J2)',
+      !thickness && '--thickness (in mm)',
+      !plate && '--plate (in mm, as 3000x1500)',
+    ].filter(Boolean);
+    throw new InputError(`Give ${missingFlags.join(' and ')}: the program does not say.`);
+  }
+  const { length, width } = plate;
   const density = request.density ?? densityOf(material);
   if (!density) {
     throw new InputError(

@@ -1,5 +1,5 @@
 import { InputError } from '../csv';
-import { combine } from '../nest/combine';
+import { combineNests } from '../nest/combine';
 import { isCadFile } from '../nest/dxf/parse';
 import { readDxf } from '../nest/dxf/readDxf';
 import {
@@ -89,5 +89,5 @@ export function readDrawnNest(bytes: Uint8Array, context: Context): Nest {
     if (!sameSize(size, plate))
       drawn.warnings.push(`The drawing shows a plate of ${describeSize(size)}.`);
   }
-  return program ? combine(drawn, program, slack) : drawn;
+  return program ? combineNests(drawn, program, slack) : drawn;
 }

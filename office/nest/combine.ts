@@ -94,20 +94,36 @@ function anotherNest({ nest, uncut, unshown }: ReturnType<typeof compare>, progr
   return new InputError(facts.filter(Boolean).join(' '));
 }
 
-/** The drawing's pieces with the program's cuts, in the machine's frame. Refuses if they differ. */
-export function combine(drawn: Nest, program: ProgramNest, reach: number): Nest {
+/** A piece that is cut but drawn only as stray lines would be missing from the job's quantities. */
+function checkCutPiecesAreClosed(drawn: Nest, program: Nest, tolerance: number): void {
+  if (drawn.pieces.length >= program.pieces.length) return;
+  const strays = new EdgeIndex(drawn.strays);
+  const openOutlines = program.pieces
+    .map(piece => piece.outline)
+    .filter(outline => alongside(outline, strays, tolerance).share >= LEAST_SHOWN);
+  if (openOutlines.length === 0) return;
+  const problem = `The program cuts pieces at ${placesOf(openOutlines)} that have no closed outline in the drawing.`;
+  throw new InputError([problem, ...drawn.warnings].join(' '));
+}
+
+/**
+ * Returns the drawn pieces with the program's cuts, in machine coordinates.
+ * Throws an `InputError` if the two differ by more than `tolerance` mm.
+ */
+export function combineNests(drawn: Nest, program: ProgramNest, tolerance: number): Nest {
   const cuts = new EdgeIndex(program.cuts);
-  let closest: ReturnType<typeof compare> | undefined;
+  let bestMatch: ReturnType<typeof compare> | undefined;
   for (const placement of waysToLay(drawn, program)) {
-    const tried = compare(placeNest(drawn, placement), program, cuts, reach);
-    if (!closest || tried.faults < closest.faults) closest = tried;
-    if (closest.faults === 0) break;
+    const match = compare(placeNest(drawn, placement), program, cuts, tolerance);
+    if (!bestMatch || match.faults < bestMatch.faults) bestMatch = match;
+    if (bestMatch.faults === 0) break;
   }
-  const { nest, faults } = closest!;
-  if (faults > 0) throw anotherNest(closest!, program);
+  const { nest, faults } = bestMatch!;
+  if (faults > 0) throw anotherNest(bestMatch!, program);
+  checkCutPiecesAreClosed(nest, program, tolerance);
 
   const holes = nest.pieces.flatMap(piece => piece.holes);
-  const uncutHoles = holes.filter(hole => alongside(hole, cuts, reach).share < LEAST_CUT);
+  const uncutHoles = holes.filter(hole => alongside(hole, cuts, tolerance).share < LEAST_CUT);
   const warnings = [...nest.warnings];
   if (uncutHoles.length > 0)
     warnings.push(`The program does not cut the holes at ${placesOf(uncutHoles)}.`);

@@ -13,6 +13,8 @@ export interface Nest {
   cuts: Contour[];
   /** Spans all curves of a drawing, or all cutting moves of a program. */
   bounds: Box;
+  /** The scale that was applied. Undefined when no unit was named and millimetres were assumed. */
+  mmPerUnit: number | undefined;
   warnings: string[];
 }
 

@@ -8,6 +8,7 @@ import { BoxIndex } from './geometry/boxIndex';
 import { EdgeIndex, LOOSE, TIGHT, type Contour } from './geometry/contours';
 import { reversed } from './geometry/curves';
 import { describePoint, firstFew, type FoundPiece, type Nest } from './nest';
+import { findOpenOutlines } from './openLines';
 
 const PROBES = 8;
 
@@ -80,46 +81,69 @@ function attach({ lines, points }: Label, index: BoxIndex<Loop>): void {
 const hasArea = (contour: Contour) =>
   contour.closed && Math.abs(signedArea(contour)) > TIGHT * pathLength(contour);
 
-/** Tells outlines from holes by what lies inside what. A loop inside a hole is a piece again. */
+/** A closed contour inside an open outline is a stray too: counted, that hole would be a false part. */
+function partitionContours(contours: Contour[]): { loops: Loop[]; strays: Path[] } {
+  const openOutlines = new BoxIndex(
+    findOpenOutlines(contours).map(outline => new Loop(outline)),
+    outline => outline.box,
+  );
+  const isInOpenOutline = (loop: Loop) =>
+    openOutlines
+      .overlapping(loop.box)
+      .some(outline => relation(loop, probesOn(loop.contour), outline) === 'inside');
+
+  const loops: Loop[] = [];
+  const strays: Path[] = [];
+  for (const contour of contours) {
+    const loop = hasArea(contour) ? new Loop(contour) : undefined;
+    if (loop && !isInOpenOutline(loop)) loops.push(loop);
+    else strays.push(contour);
+  }
+  return { loops, strays };
+}
+
+/** Classifies loops as outlines or holes by containment. A loop inside a hole is a piece again. */
 export function findPieces(
   contours: Contour[],
   labels: Label[] = [],
 ): Pick<Nest, 'pieces' | 'strays' | 'warnings'> {
-  const loops: Loop[] = [];
-  const strays: Path[] = [];
-  for (const contour of contours) {
-    if (hasArea(contour)) loops.push(new Loop(contour));
-    else strays.push(contour);
-  }
+  const { loops, strays } = partitionContours(contours);
   const index = new BoxIndex(loops, loop => loop.box);
-  const overlaps: Point[] = [];
-  let count = 0;
+  const crossings: Point[] = [];
+  let pieceCount = 0;
 
   for (const loop of loops.toSorted((a, b) => b.area - a.area)) {
     const probes = probesOn(loop.contour);
-    const larger = index
+    const largerLoops = index
       .overlapping(loop.box)
       .filter(other => other.piece)
       .sort((a, b) => a.area - b.area);
-    const relations = larger.map(other => relation(loop, probes, other));
+    const relations = largerLoops.map(other => relation(loop, probes, other));
     if (relations.includes('same')) continue;
-    if (relations.includes('crossing')) overlaps.push(probes[0]);
+    const isCrossing = relations.includes('crossing');
+    if (isCrossing) crossings.push(probes[0]);
 
-    const host: Loop | undefined = larger[relations.indexOf('inside')];
-    if (host?.isOutline) {
-      loop.piece = host.piece;
-      host.piece.holes.push(reversed(loop.anticlockwise));
-    } else if (++count <= LIMITS.piecesPerJob) {
+    const parent: Loop | undefined = largerLoops[relations.indexOf('inside')];
+    if (!parent?.isOutline) {
       loop.piece = { outline: loop.anticlockwise, holes: [], texts: [], name: loop.contour.name };
-    } else
+      pieceCount++;
+    } else if (isCrossing) {
+      // As a hole, its overlap with the larger hole would be subtracted twice.
+      strays.push(loop.contour);
+    } else {
+      loop.piece = parent.piece;
+      parent.piece.holes.push(reversed(loop.anticlockwise));
+    }
+    if (pieceCount > LIMITS.piecesPerJob) {
       throw new InputError(`A job holds at most ${LIMITS.piecesPerJob} pieces. This has more.`);
+    }
   }
 
   for (const label of labels) attach(label, index);
-  const places = firstFew(overlaps.map(describePoint));
+  const positions = firstFew(crossings.map(describePoint));
   return {
     pieces: loops.filter(loop => loop.piece && loop.isOutline).map(loop => loop.piece),
     strays,
-    warnings: places ? [`Outlines cross each other near ${places}.`] : [],
+    warnings: positions ? [`Outlines cross each other near ${positions}.`] : [],
   };
 }

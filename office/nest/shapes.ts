@@ -17,38 +17,46 @@ export interface GroupedPiece extends FoundPiece {
   kind: Figure;
 }
 
-/** Finds the earlier figure that a new one is a moved, turned or flipped copy of. */
-class Originals {
-  private readonly shelves = new Map<number, Figure[]>();
+/** A necessary condition for two figures to match, and far cheaper than `placeOver`. */
+function haveSameInvariants(a: Figure, b: Figure, tolerance: number): boolean {
+  return (
+    a.holes.length === b.holes.length &&
+    Math.abs(a.area - b.area) <= b.perimeter * tolerance &&
+    Math.abs(a.perimeter - b.perimeter) <= b.perimeter / 1000 + 8 * tolerance &&
+    a.radii.every((radius, index) => Math.abs(radius - b.radii[index]) <= 2 * tolerance)
+  );
+}
+
+/** Holds each distinct shape once, up to translation, rotation and reflection. */
+class ShapeIndex {
+  private readonly buckets = new Map<number, Figure[]>();
 
   constructor(private readonly tolerance: number) {}
 
-  of(figure: Figure): { shape: Figure; placement: Placement } {
-    const { perimeter, area } = figure;
-    // Each shelf holds perimeters within 0.5% and 2 mm, which is more than copies differ by.
-    const shelf = Math.round(Math.log(perimeter + 400) * 200);
-    for (const near of [shelf, shelf - 1, shelf + 1]) {
-      for (const shape of this.shelves.get(near) ?? []) {
-        if (Math.abs(shape.area - area) > perimeter * this.tolerance) continue;
-        if (Math.abs(shape.perimeter - perimeter) > perimeter / 1000 + 8 * this.tolerance) continue;
+  findOrAddShape(figure: Figure): { shape: Figure; placement: Placement } {
+    // A bucket spans 0.5% + 2 mm of perimeter, which is more than two copies differ by.
+    const key = Math.round(Math.log(figure.perimeter + 400) * 200);
+    for (const candidateKey of [key, key - 1, key + 1]) {
+      for (const shape of this.buckets.get(candidateKey) ?? []) {
+        if (!haveSameInvariants(shape, figure, this.tolerance)) continue;
         const placement = shape.placeOver(figure, this.tolerance);
         if (placement) return { shape, placement };
       }
     }
-    const others = this.shelves.get(shelf) ?? [];
-    if (others.length <= LIMITS.partNosPerJob) this.shelves.set(shelf, [...others, figure]);
+    const bucket = this.buckets.get(key) ?? [];
+    if (bucket.length <= LIMITS.partNosPerJob) this.buckets.set(key, [...bucket, figure]);
     return { shape: figure, placement: { ...IN_PLACE, ...figure.centre } };
   }
 }
 
 export function groupShapes(pieces: FoundPiece[]): GroupedPiece[] {
-  const shapes = new Originals(SAME_SHAPE);
-  const kinds = new Originals(SAME_PART);
-  const kindOf = new Map<Figure, Figure>();
+  const shapes = new ShapeIndex(SAME_SHAPE);
+  const kinds = new ShapeIndex(SAME_PART);
+  const kindByShape = new Map<Figure, Figure>();
   return pieces.map(piece => {
-    const { shape, placement } = shapes.of(new Figure(piece));
-    const kind = kindOf.get(shape) ?? kinds.of(shape).shape;
-    kindOf.set(shape, kind);
+    const { shape, placement } = shapes.findOrAddShape(new Figure(piece));
+    const kind = kindByShape.get(shape) ?? kinds.findOrAddShape(shape).shape;
+    kindByShape.set(shape, kind);
     return { ...piece, shape, placement, kind };
   });
 }

@@ -1,6 +1,7 @@
 import type { Ellipse, Entity, Polyline, Round } from 'dxf';
 import { pointOnArc, TURN } from '@core/drawing/edges';
 import type { Path } from '@core/drawing/types';
+import { InputError } from '../../csv';
 import { vertexAt } from '../geometry/contours';
 import { arcVertices, sampleCurve } from '../geometry/curves';
 import { splinePath } from './splines';
@@ -8,6 +9,8 @@ import { inOwnPlane, toleranceBefore, transformPath, type Transform } from './tr
 
 /** Files round a full turn to as few as four decimals, up or down. */
 const ROUNDING = 1e-4;
+/** The sine of the largest angle between an entity's plane and the XY plane. */
+const MAX_TILT = 1e-3;
 
 function sweepOf({ startAngle = 0, endAngle = TURN }: Round | Ellipse): number {
   const turned = endAngle - startAngle;
@@ -39,8 +42,17 @@ const polylinePath = ({ vertices, closed = false }: Polyline): Path => ({
   closed,
 });
 
-/** The curve that an entity draws, if it draws one. */
-export function entityPath(entity: Entity, transform: Transform): Path | undefined {
+/** A tilted entity's coordinates are in its own plane, so reading them as X and Y would misplace it. */
+function transformPlanarPath(path: Path, entity: Round | Polyline, transform: Transform): Path {
+  const { type, extrusionX = 0, extrusionY = 0 } = entity;
+  if (Math.hypot(extrusionX, extrusionY) > MAX_TILT) {
+    throw new InputError(`A ${type} does not lie flat. Export the drawing in 2D, from above.`);
+  }
+  return transformPath(path, inOwnPlane(transform, entity));
+}
+
+/** Returns undefined for an entity that draws no curve. */
+export function getEntityPath(entity: Entity, transform: Transform): Path | undefined {
   switch (entity.type) {
     case 'LINE': {
       const vertices = [vertexAt(entity.start), vertexAt(entity.end)];
@@ -48,11 +60,11 @@ export function entityPath(entity: Entity, transform: Transform): Path | undefin
     }
     case 'ARC':
     case 'CIRCLE':
-      return transformPath(roundPath(entity), inOwnPlane(transform, entity));
+      return transformPlanarPath(roundPath(entity), entity, transform);
     case 'LWPOLYLINE':
     case 'POLYLINE':
       if (entity.polygonMesh || entity.polyfaceMesh || entity.vertices.length < 2) return undefined;
-      return transformPath(polylinePath(entity), inOwnPlane(transform, entity));
+      return transformPlanarPath(polylinePath(entity), entity, transform);
     case 'ELLIPSE':
       return transformPath(ellipsePath(entity, toleranceBefore(transform)), transform);
     case 'SPLINE': {

@@ -6,7 +6,7 @@ import { tidy } from '../geometry/curves';
 import { FARTHEST_MM, MOST_VERTICES } from '../nest';
 import type { Label } from '../pieces';
 import { entityLabel } from './entityLabel';
-import { entityPath } from './entityPath';
+import { getEntityPath } from './entityPath';
 import { roleOf, type Role } from './layers';
 import { compose, inOwnPlane, moving, scaling, turning, type Transform } from './transform';
 
@@ -51,7 +51,7 @@ export function expand({ entities, blocks, tables }: Parsed, mmPerUnit: number):
       spend(label.lines.length);
       sketch.labels.push(label);
     }
-    const path = entityPath(entity, context.transform);
+    const path = getEntityPath(entity, context.transform);
     if (!path) return;
     if (!path.vertices.every(isSound)) {
       throw new InputError(`A ${entity.type} on layer ${quoted(layer)} has a damaged number.`);

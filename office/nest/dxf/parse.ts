@@ -7,6 +7,8 @@ const HEAD_BYTES = 16_384;
 const RECORDS_TO_MEND = /\n0\n(VERTEX|SPLINE|HATCH|DIMENSION)(?:\n[1-9]\d*\n.*)*/g;
 const UNREAD_GEOMETRY = /(?<=\n0\n)(REGION|3DSOLID|BODY|MLINE|HELIX|ACAD_PROXY_ENTITY)(?=\n)/g;
 const SPLINE_FRAME_FLAG = 16;
+/** The lookbehind and the bounded `\r` keep matching linear on long runs of whitespace. */
+const PADDED_LINE_BREAK = /(?:(?<![ \t])[ \t]+)?(?:\r{0,2}\n|\r)[ \t]*/g;
 
 const headOf = (bytes: Uint8Array) =>
   Buffer.from(bytes.subarray(0, HEAD_BYTES)).toString('latin1').replaceAll('\0', '');
@@ -37,20 +39,28 @@ function mend(record: string, type: string): string {
     .join('');
 }
 
+/** The parser accepts any text, so it would read a truncated or misaligned file in part. */
+function checkStructure(text: string): void {
+  const lastSectionEnd = text.lastIndexOf('\nENDSEC');
+  const groupPattern = /-?\d+\n[^\n]*\n?/y;
+  while (groupPattern.lastIndex < lastSectionEnd) {
+    const offset = groupPattern.lastIndex;
+    if (groupPattern.test(text)) continue;
+    const lineNumber = text.slice(0, offset).split('\n').length;
+    throw new InputError(`The DXF file is damaged at line ${lineNumber}.`);
+  }
+  if (lastSectionEnd < text.lastIndexOf('\nSECTION')) {
+    throw new InputError('The DXF file is cut short.');
+  }
+}
+
 export function parseDxf(bytes: Uint8Array): Parsed & { unread: string[] } {
   if (/^A(utoCAD|C10)/.test(headOf(bytes))) {
     throw new InputError('This is a DWG or binary DXF file. Save it as ASCII DXF.');
   }
-  const lines = decode(bytes)
-    .trim()
-    .split(/\r*\n|\r/)
-    .map(line => line.trim());
-  const end = lines.lastIndexOf('ENDSEC');
-  const broken = lines.findIndex((line, at) => at % 2 === 0 && at < end && !/^-?\d+$/.test(line));
-  if (broken >= 0) throw new InputError(`The DXF file is damaged at line ${broken + 1}.`);
-  if (end < lines.lastIndexOf('SECTION')) throw new InputError('The DXF file is cut short.');
+  const text = decode(bytes).trim().replace(PADDED_LINE_BREAK, '\n');
+  checkStructure(text);
 
-  const text = lines.join('\n');
   const unread = [...new Set(text.match(UNREAD_GEOMETRY))];
   try {
     return { ...parseString(text.replace(RECORDS_TO_MEND, mend)), unread };

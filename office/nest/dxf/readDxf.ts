@@ -3,7 +3,7 @@ import { pathBounds, signedArea } from '@core/drawing/paths';
 import { InputError } from '../../csv';
 import { boundsOf, isClosed, type Contour } from '../geometry/contours';
 import { MM_PER_UNIT, sameSize, sizeOf, type Nest, type PlateSize, type Units } from '../nest';
-import { openLineWarnings } from '../openLines';
+import { describeOpenPaths } from '../openLines';
 import { findPieces } from '../pieces';
 import { expand, type Sketch } from './expand';
 import { joinOutlines } from './outlines';
@@ -29,11 +29,6 @@ interface DxfOptions {
   plate?: PlateSize;
   /** Whether a line across an outline is a cut that two pieces share. */
   linesDivide?: boolean;
-}
-
-interface DxfNest extends Nest {
-  /** Undefined when neither the file nor the user named a unit, and millimetres were assumed. */
-  mmPerUnit: number | undefined;
 }
 
 /** A layer called PLATE may as well hold the parts. It shows the plate if it lies around the rest. */
@@ -65,7 +60,7 @@ function setPlatesAside(sketch: Sketch, { plate, linesDivide }: DxfOptions) {
   return { plates: [...bySize], contours: contours.filter(contour => !bySize.has(contour)) };
 }
 
-export function readDxf(bytes: Uint8Array, options: DxfOptions): DxfNest {
+export function readDxf(bytes: Uint8Array, options: DxfOptions): Nest {
   const file = parseDxf(bytes);
   const stated = MM_PER_STATED_UNIT[file.header.insUnits ?? 0];
   const mmPerUnit = options.units ? MM_PER_UNIT[options.units] : stated;
@@ -89,7 +84,7 @@ export function readDxf(bytes: Uint8Array, options: DxfOptions): DxfNest {
     strays: [...strays, ...sketch.guide],
     cuts: [],
     bounds: boundsOf(curves),
-    warnings: [...unread, ...openLineWarnings(strays), ...warnings],
+    warnings: [...unread, ...describeOpenPaths(strays), ...warnings],
     mmPerUnit,
   };
 }

@@ -9,6 +9,8 @@ import {
 } from '@core/drawing/edges';
 import { pathLength } from '@core/drawing/paths';
 import type { Path, Point, Vertex } from '@core/drawing/types';
+import { InputError } from '../../csv';
+import { MOST_VERTICES } from '../nest';
 import { endsOf, TIGHT, vertexAt } from './contours';
 
 /** Lengths below this, in mm, are the noise of rounded numbers. */
@@ -25,25 +27,34 @@ export function arcVertices(arc: Arc): Vertex[] {
   return shares.map(share => vertexAt(pointOnArc(arc, arc.start + arc.sweep * share), bulge));
 }
 
-/** A curve as short lines, from the first of `stops` to the last. */
-export function sampleCurve(at: (t: number) => Point, stops: number[], tolerance: number): Path {
-  const vertices = [vertexAt(at(stops[0]))];
+/** Approximates a parametric curve with line segments, from the first of `stops` to the last. */
+export function sampleCurve(
+  getPoint: (parameter: number) => Point,
+  stops: number[],
+  tolerance: number,
+): Path {
+  const vertices = [vertexAt(getPoint(stops[0]))];
 
-  function reach(start: number, end: number, to: Point, halvings: number): void {
+  function sampleInterval(start: number, end: number, to: Point, depth: number): void {
     const from = vertices[vertices.length - 1];
     const half = (start + end) / 2;
-    const middle = at(half);
-    // The second bound keeps the area of a very small hole right.
-    const allowed = Math.min(tolerance, distance(from, to) / 100 + tolerance / 20);
-    const strays = (point: Point) => distanceToEdge(from, to, point) > allowed;
-    // An S-bend passes through the middle of its chord, so a second point is tried too.
-    if (halvings < MOST_HALVINGS && (strays(middle) || strays(at((start + half) / 2)))) {
-      reach(start, half, middle, halvings + 1);
-      reach(half, end, to, halvings + 1);
+    const middle = getPoint(half);
+    // The second bound keeps the area of a very small hole accurate.
+    const maxDeviation = Math.min(tolerance, distance(from, to) / 100 + tolerance / 20);
+    const isOffChord = (point: Point) => distanceToEdge(from, to, point) > maxDeviation;
+    // An S-curve passes through the midpoint of its chord, so a second point is tested too.
+    if (depth < MOST_HALVINGS && (isOffChord(middle) || isOffChord(getPoint((start + half) / 2)))) {
+      sampleInterval(start, half, middle, depth + 1);
+      sampleInterval(half, end, to, depth + 1);
     } else vertices.push(vertexAt(to));
   }
 
-  stops.slice(1).forEach((end, before) => reach(stops[before], end, at(end), 0));
+  for (let index = 1; index < stops.length; index++) {
+    sampleInterval(stops[index - 1], stops[index], getPoint(stops[index]), 0);
+    if (vertices.length > MOST_VERTICES) {
+      throw new InputError(`One of its curves has more than ${MOST_VERTICES} points.`);
+    }
+  }
   return { vertices, closed: false };
 }
 

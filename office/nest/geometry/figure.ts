@@ -5,6 +5,7 @@ import {
   forEachEdge,
   pointAlong,
   pointOnArc,
+  shareOfArc,
 } from '@core/drawing/edges';
 import { pathLength, signedArea } from '@core/drawing/paths';
 import { IN_PLACE, placePath, unplace } from '@core/drawing/placement';
@@ -50,6 +51,19 @@ const outermostFirst = (points: Point[]): Landmark[] =>
     .map(point => ({ radius: distance(ORIGIN, point), angle: Math.atan2(point.y, point.x) }))
     .sort((a, b) => b.radius - a.radius);
 
+/** The distance from the origin to the farthest point of `path`, which may lie inside an arc. */
+function computeMaxRadius(path: Path): number {
+  let maxRadius = 0;
+  forEachEdge(path, (from, to) => {
+    maxRadius = Math.max(maxRadius, distance(ORIGIN, from));
+    if (from.bulge === 0) return;
+    const arc = arcOf(from, to);
+    if (shareOfArc(arc, Math.atan2(arc.y, arc.x)) > 1) return;
+    maxRadius = Math.max(maxRadius, distance(ORIGIN, arc) + arc.radius);
+  });
+  return maxRadius;
+}
+
 /** An outline with its holes, moved to its own centre so that it can be laid over another. */
 export class Figure {
   /** Where its centre was. */
@@ -59,6 +73,11 @@ export class Figure {
   /** Of the outline and the holes together. */
   readonly perimeter: number;
   readonly area: number;
+  /**
+   * Distances from the centre: to the outline's farthest point, then to each hole in ascending
+   * order. They are invariant under rotation and reflection, so they rule out look-alikes cheaply.
+   */
+  readonly radii: number[];
   private index?: EdgeIndex;
   private landmarks?: { holes: Landmark[]; corners: Landmark[] };
 
@@ -69,6 +88,8 @@ export class Figure {
     this.holes = holes.map(hole => placePath(hole, toOrigin));
     this.perimeter = this.paths.reduce((sum, path) => sum + pathLength(path), 0);
     this.area = this.paths.reduce((sum, path) => sum + signedArea(path), 0);
+    const holeRadii = this.holes.map(hole => distance(ORIGIN, centroid(hole)));
+    this.radii = [computeMaxRadius(this.outline), ...holeRadii.sort((a, b) => a - b)];
   }
 
   /** How to place this figure so that all of the other is within `tolerance` of its edges. */

@@ -16,6 +16,12 @@ const TO_MACHINE_POSITION = [28, 28.1, 30, 53];
 const SUBPROGRAM_CALLS = [96, 97, 98];
 const PROGRAM_ENDS = [2, 30];
 
+/** Depending on the control, U, V and W are incremental moves, extra axes or macro calls. */
+function rejectSecondaryAxes(values: Words['values']): void {
+  const letter = ['U', 'V', 'W'].find(axis => axis in values);
+  if (letter) throw new Undrawable(`${letter} shapes the path in a way that cannot be drawn.`);
+}
+
 /** Obeys a program's words, one line at a time. */
 export class Control {
   readonly head = new Head();
@@ -36,14 +42,16 @@ export class Control {
     this.incremental = dialect.incremental;
   }
 
-  obey({ g, m, values }: Words): void {
+  executeBlock({ g, m, values }: Words): void {
     if (g.includes(NaN) || m.includes(NaN))
       throw new Undrawable('only the machine knows this code.');
-    const others = g.filter(code => !this.setMode(code));
-    const usedUp = others.filter(code => this.takeCoordinates(code, values));
+    const nonModalCodes = g.filter(code => !this.setMode(code));
+    const coordinateCodes = nonModalCodes.filter(code => this.takeCoordinates(code, values));
     for (const code of m) this.switchTool(code, values);
     if (values.S !== undefined) this.hasPower = values.S !== 0;
-    if (usedUp.length === 0) this.move(values);
+    // Beside any other code, U, V and W are that code's parameters.
+    if (nonModalCodes.length + m.length === 0) rejectSecondaryAxes(values);
+    if (coordinateCodes.length === 0) this.move(values);
     if (m.some(code => PROGRAM_ENDS.includes(code))) this.hasEnded = true;
   }
 

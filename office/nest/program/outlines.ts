@@ -11,6 +11,7 @@ import {
   TIGHT,
   vertexAt,
   type Contour,
+  type Edge,
 } from '../geometry/contours';
 import { join } from '../geometry/join';
 import { meetings, splitEdges } from '../geometry/meetings';
@@ -54,18 +55,27 @@ function tabsBetween(cuts: Contour[]): Contour[] {
   });
 }
 
-/** `whole` are the outlines that one cut makes. `all` adds those that take several, and open cuts. */
-export function outlinesOf(cuts: Contour[]): { whole: Contour[]; all: Contour[] } {
+/** Whether `cut` ends on another cut or just past one. If so, it leaves no tab. */
+function endsAtOtherCut(cut: Contour, index: EdgeIndex): boolean {
+  const isOther = (edge: Edge) => edge.contour !== cut;
+  if (stopsOf(cut).some(stop => index.passing(stop, LOOSE).some(isOther))) return true;
+  const [from, to] = cut.vertices.slice(-2);
+  return index
+    .passing(to, WIDEST_TAB)
+    .filter(isOther)
+    .some(other => meetings({ from, to, contour: cut }, other, LOOSE).length > 0);
+}
+
+/** `whole` holds the outlines that a single cut closes. `all` adds the other outlines and open cuts. */
+export function findOutlines(cuts: Contour[]): { whole: Contour[]; all: Contour[] } {
   const loopsByCut = cuts.map(loopsOf);
   const whole = loopsByCut.flat();
-  const unclosed = cuts.filter((_, at) => loopsByCut[at].length === 0);
-  if (unclosed.length === 0) return { whole, all: whole };
+  const openCuts = cuts.filter((_, cutIndex) => loopsByCut[cutIndex].length === 0);
+  if (openCuts.length === 0) return { whole, all: whole };
 
   const index = new EdgeIndex(cuts);
-  const stopsShort = (cut: Contour) =>
-    stopsOf(cut).every(stop => index.passing(stop, LOOSE).every(edge => edge.contour === cut));
-  const tabs = tabsBetween(unclosed.filter(stopsShort));
-  const tabbed = join(edgesOf([...unclosed, ...tabs]), TIGHT);
-  const all = closeOnSharedEdges([...whole, ...tabbed.filter(isClosed)], tabbed.filter(isOpen));
+  const tabs = tabsBetween(openCuts.filter(cut => !endsAtOtherCut(cut, index)));
+  const joined = join(edgesOf([...openCuts, ...tabs]), TIGHT);
+  const all = closeOnSharedEdges([...whole, ...joined.filter(isClosed)], joined.filter(isOpen));
   return { whole, all };
 }

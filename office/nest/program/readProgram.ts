@@ -2,13 +2,13 @@ import { pathLength } from '@core/drawing/paths';
 import { decodeText, InputError } from '../../csv';
 import { boundsOf, isClosed, type Contour } from '../geometry/contours';
 import type { Nest, Units } from '../nest';
-import { openLineWarnings } from '../openLines';
+import { describeOpenPaths } from '../openLines';
 import { findPieces } from '../pieces';
 import { Control } from './control';
 import { DIALECTS, likelyDialect, type DialectName } from './dialects';
 import { Flow } from './flow';
-import { outlinesOf } from './outlines';
-import { partNameIn, readRemarks, type Remarks } from './remarks';
+import { findOutlines } from './outlines';
+import { parsePartName, readRemarks, type Remarks } from './remarks';
 import { Undrawable } from './Undrawable';
 
 /** In mm. An open line that is longer is more than a lead-in. */
@@ -36,9 +36,9 @@ function run(text: string, control: Control): string[] {
     for (const { words, comments } of flow.blocks()) {
       for (const comment of comments) {
         allComments.add(comment);
-        control.head.partName = partNameIn(comment) ?? control.head.partName;
+        control.head.partName = parsePartName(comment) ?? control.head.partName;
       }
-      control.obey(words);
+      control.executeBlock(words);
       if (control.hasEnded) break;
     }
     control.hasEnded ||= text.trimEnd().endsWith('%');
@@ -75,7 +75,7 @@ export function readProgram(bytes: Uint8Array, options: ProgramOptions): Program
   const { torch: cuts, marker: marks } = control.head.paths;
   if (cuts.length + marks.length === 0) throw nothingCut(text, options);
 
-  const { whole, all } = outlinesOf(cuts);
+  const { whole, all } = findOutlines(cuts);
   const { pieces, strays: open, warnings } = findPieces(all);
   const strays = open.filter(stray => pathLength(stray) > LONGEST_LEAD);
   if (!control.hasEnded) warnings.push('The program has no M2 or M30. Is the file whole?');
@@ -93,7 +93,8 @@ export function readProgram(bytes: Uint8Array, options: ProgramOptions): Program
     strays,
     cuts,
     bounds: boundsOf(cuts.length > 0 ? cuts : marks),
-    warnings: [...openLineWarnings(strays), ...warnings],
+    warnings: [...describeOpenPaths(strays), ...warnings],
+    mmPerUnit: control.mmPerUnit,
     remarks: readRemarks(comments, control.mmPerUnit),
     compensatesKerf: control.compensatesKerf,
     wholeLoops: whole,

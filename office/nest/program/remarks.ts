@@ -22,7 +22,8 @@ const PROCESSES = {
   flame: /oxy.?fuel|\bflame\b|火焰/i,
 };
 
-export const partNameIn = (comment: string) => PART.exec(comment)?.[1];
+/** SheetCam appends `[1]`, `[2]` and so on to the copies of one part. */
+export const parsePartName = (comment: string) => PART.exec(comment)?.[1].replace(/ ?\[\d+]$/, '');
 
 /** Lengths with no unit are in the program's own. */
 export function readRemarks(comments: string[], mmPerUnit: number): Remarks {
