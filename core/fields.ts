@@ -8,6 +8,8 @@ export const LIMITS = {
   quantity: 1_000_000,
   noteLength: 500,
   callsPerMinute: 1_200,
+  /** Of workshops, stations, active projects, and machines per workshop: phones read them whole. */
+  directoryRecords: 500,
 } as const;
 
 /** Ids go into Firestore paths, so they hold no slash or dot. */

@@ -2,6 +2,7 @@ import { test as base, expect } from '@playwright/test';
 import { DEMO_PROJECT, emulatorEnv } from '@dev/emulatorEnv';
 import { startMachines } from '@dev/machines';
 import { demoNests } from '@dev/nests';
+import { commit } from '@functions/store';
 import { importJob } from '@office/jobs/importJob';
 import { loginOf } from '../support/accounts';
 import { aShop } from '../support/shop';
@@ -13,13 +14,22 @@ export { expect };
 
 export const test = base.extend({
   /** A workshop of this test's own, so that tests can run side by side. */
-  shop: async ({ baseURL: _ }, provide) => provide(await aShop()),
+  async shop({ baseURL: _ }, provide) {
+    const shop = await aShop();
+    await provide(shop);
+    // Every phone lists all stations, so leftover ones would slow each later test.
+    await commit(async tx => {
+      for (const station of Object.values(shop.stations)) tx.remove('stations', station.id);
+    });
+  },
 
   /** A missing export shows only at run time, so any page error fails the test. */
-  async phone({ page }, provide) {
+  async phone({ page }, provide, testInfo) {
     const errors = [];
     page.on('pageerror', error => errors.push(error.stack));
     await provide(phoneOn(page));
+    // Fires `pagehide`, on which the app closes its Firestore channel.
+    if (testInfo.status === 'passed') await page.goto('about:blank');
     expect(errors).toEqual([]);
   },
 
