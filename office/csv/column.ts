@@ -3,7 +3,7 @@ export interface ColumnInFile {
   /** Every different text in the column. `1,234` or `03/04/2027` is judged by its neighbours. */
   cells: string[];
   separator: string;
-  /** What the header has in brackets, such as a unit. */
+  /** The header's bracketed text or the column's cell in a row of units, such as `kg`. */
   remark: string;
 }
 
@@ -11,6 +11,8 @@ export interface Column<Value> {
   /** Its names. Messages use the first. Letter case, spaces and punctuation don't count. */
   headers: string[];
   optional?: true;
+  /** A row of units under the header may give this column's unit. */
+  numeric?: true;
   /** The function that it returns reads one filled cell. Either may throw an `InputError`. */
   reader: (file: ColumnInFile) => (cell: string) => Value;
 }

@@ -79,6 +79,7 @@ function checked(cell: string, value: number, { min = 0, max = 1e12, decimals }:
 /** A number with either decimal mark, with or without thousands marks. */
 export const decimal = (headers: string[], rules: NumberRules = {}): Column<number> => ({
   headers,
+  numeric: true,
   reader: file => {
     const { units = {} } = rules;
     const headerFactor = file.remark ? factorOf(file.remark, units) : 1;

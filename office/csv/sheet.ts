@@ -5,10 +5,13 @@ import type { Columns } from './column';
 import { decodeText } from './decode';
 import { InputError, quoted } from './InputError';
 
-const MOST_ROWS = 100_000;
+/** Above a year of attendance for 300 employees at four punches a day. */
+const MAX_ROW_COUNT = 500_000;
 const MOST_TITLE_LINES = 30;
 const SEPARATORS = [',', ';', '\t', '|'];
 const TOTAL = /^(total|totals|grandtotal|sum|合计|总计)$/;
+/** A unit has no digit, except as the exponent in `mm2`. */
+const UNIT_PATTERN = /^\D*(m\^?[23]\D*)?$/i;
 
 export interface SheetRow {
   line: number;
@@ -99,32 +102,62 @@ function readText(bytes: Uint8Array) {
   return text.replace(/\r\n?/g, '\n');
 }
 
-/** Finds the table in a file: its header, and the rows of data under it as tidy text. */
+/** True for a row such as `,,pcs,kg`: among the known columns it fills only numeric ones, with units. */
+function isUnitsRow({ cells }: SheetRow, headings: Heading[], columns: Columns) {
+  const filledCells = headings.flatMap(({ key }, index) =>
+    key && cells[index] ? { column: columns[key], cell: cells[index] } : [],
+  );
+  return (
+    filledCells.length > 0 &&
+    filledCells.every(({ column, cell }) => column.numeric && UNIT_PATTERN.test(cell))
+  );
+}
+
+function applyUnitsRow({ line, cells }: SheetRow, headings: Heading[]) {
+  return headings.map((heading, index): Heading => {
+    const unit = (cells[index] ?? '').normalize('NFKC').replace(/^[-–—/]$|[()[\]]/g, '');
+    if (!unit || !heading.key) return heading;
+    if (heading.remark && plain(heading.remark) !== plain(unit)) {
+      throw new InputError(
+        `Line ${line}, column ${quoted(heading.text)}: the unit ${quoted(unit)} differs from the header's. Keep one.`,
+      );
+    }
+    return { ...heading, remark: unit };
+  });
+}
+
+/** Locates the table in a file, and returns its header and its data rows as normalised text. */
 export function readSheet(bytes: Uint8Array, columns: Columns) {
   const text = readText(bytes);
   const { separator, line: headerLine, headings } = findHeader(text, columns);
   checkHeader(headerLine, headings, columns);
 
-  const { rows: all, badQuote } = splitRows(text, separator, 0);
+  const { rows: allRows, badQuote } = splitRows(text, separator, 0);
   if (badQuote) throw new InputError(`Line ${badQuote.line}: a quotation mark is not closed.`);
 
   const repeatsHeader = (cells: string[]) =>
-    headings.every((heading, at) => heading.text === cells[at]);
-  const rows = all.filter(
+    headings.every((heading, index) => heading.text === cells[index]);
+  const rows = allRows.filter(
     ({ line, cells }) => line > headerLine && cells.some(Boolean) && !repeatsHeader(cells),
   );
+  const unitsRow = rows.length > 0 && isUnitsRow(rows[0], headings, columns) ? rows.shift() : null;
   if (TOTAL.test(plain(rows.at(-1)?.cells.find(Boolean) ?? ''))) rows.pop();
   if (rows.length === 0)
     throw new InputError(`There are no rows under the header on line ${headerLine}.`);
-  if (rows.length > MOST_ROWS)
-    throw new InputError(`The file has more than ${MOST_ROWS} rows. Split it.`);
+  if (rows.length > MAX_ROW_COUNT)
+    throw new InputError(`The file has more than ${MAX_ROW_COUNT} rows. Split it.`);
 
-  const overlong = rows.find(({ cells }) => cells.slice(headings.length).some(Boolean));
-  if (overlong) {
+  const overlongRow = rows.find(({ cells }) => cells.slice(headings.length).some(Boolean));
+  if (overlongRow) {
     throw new InputError(
-      `Line ${overlong.line} has more cells than the header. ` +
+      `Line ${overlongRow.line} has more cells than the header. ` +
         `Put a value that holds ${quoted(separator)} in quotation marks.`,
     );
   }
-  return { separator, headerLine, headings, rows };
+  return {
+    separator,
+    headerLine,
+    headings: unitsRow ? applyUnitsRow(unitsRow, headings) : headings,
+    rows,
+  };
 }

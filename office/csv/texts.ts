@@ -29,6 +29,7 @@ export const converted = <From, To>(
   convert: (value: From) => To,
 ): Column<To> => ({
   headers: column.headers,
+  numeric: column.numeric,
   reader: file => {
     const read = column.reader(file);
     return cell => convert(read(cell));

@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { plain } from '@core/search';
 import { COMPANY_ID, type Company } from '@core/shop/records';
 import { putAll, store } from '@functions/store';
 import { converted, InputError, list, quoted, readTable, text, wholeNumber } from '../csv';
@@ -17,10 +18,10 @@ function timeZoneNamed(name: string) {
   }
 }
 
-function currencyCoded(typed: string) {
-  const currency = typed.toUpperCase();
+function parseCurrencyCode(cell: string) {
+  const currency = plain(cell).toUpperCase().replace('RMB', 'CNY');
   if (Intl.supportedValuesOf('currency').includes(currency)) return currency;
-  throw new InputError(`${quoted(typed)} is not a currency code such as CNY or EUR.`);
+  throw new InputError(`${quoted(cell)} is not a currency code such as CNY or EUR.`);
 }
 
 function shortSteps(steps: string[]) {
@@ -36,7 +37,7 @@ const columns = {
     max: 23,
     units: { h: 1, ':00': 1 },
   }),
-  currency: converted(text(['currency', '币种', '货币']), currencyCoded),
+  currency: converted(text(['currency', '币种', '货币']), parseCurrencyCode),
   processSteps: converted(list(['process steps', 'steps', '工序']), shortSteps),
 };
 

@@ -73,8 +73,11 @@ describe('the table in a file', () => {
     expect(() => read(file)).toThrow(message);
   });
 
-  test('refuses a file past its limits', () => {
-    expect(() => read(`part no,qty\n${'A,1\n'.repeat(100_001)}`)).toThrow('more than 100000 rows');
+  test('rejects a file above the row limit', () => {
+    expect(() => read(`part no,qty\n${'A\n'.repeat(500_001)}`)).toThrow('more than 500000 rows');
+  });
+
+  test('rejects a file above the size limit', () => {
     expect(() => read(Buffer.alloc(21 * 2 ** 20, 'a'))).toThrow('larger than 20 MB');
   });
 });
@@ -125,6 +128,30 @@ describe('numbers', () => {
   test("a header's unit is converted, and an unknown one refused", () => {
     expect(column(weight, ['1,5'], ';', 'Value (t)')).toEqual([1500]);
     expect(() => column(weight, ['1,5'], ';', 'Value [oz]')).toThrow('the unit "oz" is not known');
+  });
+
+  describe('a row of units under the header', () => {
+    const readRows = file =>
+      readTable(Buffer.from(file), { no: text(['no']), qty: wholeNumber(['qty']), value: weight })
+        .rows;
+
+    test('sets the unit of each column', () => {
+      expect(readRows('no,qty,value\n,-,[t]\nA,2,1.5')).toEqual([
+        { line: 3, no: 'A', qty: 2, value: 1500 },
+      ]);
+    });
+
+    test('is rejected when it contradicts the header', () => {
+      expect(() => readRows('no,qty,value (kg)\n,,t\nA,2,1.5')).toThrow(
+        'Line 2, column "value (kg)": the unit "t" differs',
+      );
+    });
+
+    test('is not confused with a data row that lacks its text', () => {
+      expect(() => readRows('no,qty,value\n,,12 kg\nA,2,1.5')).toThrow(
+        'Line 2, column "no": the cell is empty',
+      );
+    });
   });
 
   test.each(['12 oz', '1,2,3', '10-12', 'NaN', '0x10', '5%', '--5', '5 (kg)'])(
