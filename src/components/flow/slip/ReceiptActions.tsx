@@ -77,7 +77,7 @@ export function ReceiptActions({ slip, lines }: Props) {
               ? t('flow.receipt.acceptAll')
               : t('flow.receipt.acceptSome', { accepted, issued })
           }
-          icon={PackageCheck}
+          icon={accepted === issued ? PackageCheck : undefined}
           disabled={isOffline}
           busy={receipt.isPending}
           onPress={acceptSlip}

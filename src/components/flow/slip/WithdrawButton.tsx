@@ -32,7 +32,7 @@ export function WithdrawButton({ slip }: { slip: TransferSlip }) {
       <Button
         label={t('flow.slip.withdraw')}
         icon={Undo2}
-        variant="danger"
+        variant="secondary"
         disabled={isOffline}
         busy={withdrawal.isPending || withdrawal.isSuccess}
         onPress={withdrawSlip}

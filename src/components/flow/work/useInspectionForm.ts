@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PartTotal } from '@core/flow/records';
-import { asksScrapStation, stepsToInspect, whyNotInspect } from '@core/flow/steps';
+import { asksScrapStation, scrapStationOf, stepsToInspect, whyNotInspect } from '@core/flow/steps';
 import type { Reason } from '@core/refusal';
 import { useUser } from '@/hooks';
 import { useStepForm } from '@/hooks/useStepForm';
@@ -30,9 +30,14 @@ const FIELD_BY_REFUSAL: Partial<Record<Reason, keyof InspectionValues>> = {
   inspectionScrapNeedsNote: 'note',
 };
 
-/** Drops a selected `scrapStationId` while its field is hidden. */
-const buildFindings = (total: PartTotal, values: InspectionValues) =>
-  asksScrapStation(total, values.scrapQty) ? values : { ...values, scrapStationId: null };
+/**
+ * If the form does not ask for `scrapStationId`, it is the only station that holds the part. It is
+ * sent explicitly because pieces can move to other stations before a queued inspection syncs.
+ */
+function buildFindings(total: PartTotal, values: InspectionValues): InspectionValues {
+  if (asksScrapStation(total, values.scrapQty)) return values;
+  return { ...values, scrapStationId: scrapStationOf(total, { ...values, scrapStationId: null }) };
+}
 
 export function useInspectionForm({ id, total, edited, initialPhoto }: InspectionFormProps) {
   const { t } = useTranslation();
