@@ -62,7 +62,10 @@ function LiveViewer({ artwork, size, ...props }: Props & { artwork: Artwork; siz
       <View onLayout={onFooterLayout} style={styles.footer}>
         <ScrollView
           bounces={false}
-          style={hasSideCard ? [styles.sideCard, { marginRight: insets.right }] : layout.column}
+          style={[
+            styles.card,
+            hasSideCard ? [styles.sideCard, { marginRight: insets.right }] : layout.column,
+          ]}
         >
           <FocusPanel drawing={artwork} lines={lines} viewer={viewer} />
         </ScrollView>
@@ -93,5 +96,7 @@ export function FullViewer(props: Props) {
 const styles = StyleSheet.create({
   screen: { flex: 1, justifyContent: 'space-between', backgroundColor: colors.canvas },
   footer: { flexShrink: 1, pointerEvents: 'box-none' },
+  // On a phone, a ScrollView's default flexGrow would stretch the footer over the whole drawing.
+  card: { flexGrow: 0 },
   sideCard: { alignSelf: 'flex-end', width: SIDE_CARD_WIDTH },
 });

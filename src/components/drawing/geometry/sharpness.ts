@@ -12,8 +12,8 @@ export interface Drawn {
 
 /** Points drawn beyond each edge of the frame. A phone holds a sheet as one bitmap, so this is small. */
 const OVERSCAN = 80;
-/** How far a sheet can be magnified before it looks soft. */
-const MAX_MAGNIFICATION = 1.6;
+/** Past this, a sheet has under one pixel per point, which justifies a redraw during a gesture. */
+const MAX_MAGNIFICATION = 3;
 
 export const detailSize = ({ width, height }: Size): Size => ({
   width: width + 2 * OVERSCAN,

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, type ReactNode, type Ref } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import type { Box } from '@core/drawing/types';
@@ -24,6 +24,16 @@ interface Props extends Frame, TouchProps {
   onZoomed(zoomedIn: boolean): void;
 }
 
+/** False until the frame after the first render. */
+function useHasPainted() {
+  const [hasPainted, setHasPainted] = useState(false);
+  useEffect(() => {
+    const frameId = requestAnimationFrame(() => setHasPainted(true));
+    return () => cancelAnimationFrame(frameId);
+  }, []);
+  return hasPainted;
+}
+
 /** Fills its parent with a drawing that can be panned, zoomed and tapped. */
 export function Stage({ ref, bounds, label, hasMinimap, paint, children, ...props }: Props) {
   const { width, height, top, right, bottom, onZoomed, ...touchProps } = props;
@@ -41,7 +51,7 @@ export function Stage({ ref, bounds, label, hasMinimap, paint, children, ...prop
   });
   // Neither the sheet under the detail sheet nor the gesture handlers may delay a paint.
   const deferredPaint = useDeferredValue(paint);
-  const hasPainted = useDeferredValue(true, false);
+  const hasPainted = useHasPainted();
 
   return (
     <View accessible role="img" aria-label={label} style={styles.stage}>

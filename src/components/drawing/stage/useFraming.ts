@@ -1,4 +1,11 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useRef, type Ref } from 'react';
+import {
+  startTransition,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  type Ref,
+} from 'react';
 import { Easing, type WithTimingConfig } from 'react-native-reanimated';
 import { boxAround, boxHolds } from '@core/drawing/boxes';
 import type { Box, Point } from '@core/drawing/types';
@@ -89,7 +96,7 @@ export function useFraming(ref: Ref<StageHandle>, options: Options) {
   useEffect(() => {
     const previous = previousRange.current;
     previousRange.current = range;
-    onZoomed(!isFitted(settledCamera, previous));
+    startTransition(() => onZoomed(!isFitted(settledCamera, previous)));
     if (previous !== range) adjustCamera(previous);
   }, [range, settledCamera, onZoomed]);
 }
