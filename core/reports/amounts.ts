@@ -11,12 +11,12 @@ export function sumOfSet<Item>(items: Item[], amountOf: (item: Item) => number |
   return noneSet ? null : sumBy(items, item => amountOf(item) ?? 0);
 }
 
-/** Groups items by a name, whatever its letter case. Each group keeps its first spelling. */
-export function groupByName<Item>(items: Item[], nameOf: (item: Item) => string | null) {
+/** Groups items by name, ignoring letter case and character width. A group keeps its first spelling. */
+export function groupByName<Item>(items: Item[], getName: (item: Item) => string | null) {
   const groups = new Map<string, { id: string; name: string | null; members: Item[] }>();
   for (const item of items) {
-    const name = nameOf(item);
-    const id = name?.toLowerCase() ?? '';
+    const name = getName(item);
+    const id = name?.normalize('NFKC').toLowerCase() ?? '';
     const group = groups.get(id) ?? { id, name, members: [] };
     group.members.push(item);
     groups.set(id, group);

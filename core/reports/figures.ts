@@ -24,6 +24,7 @@ const UNITS = {
   received: 'money',
   receivable: 'money',
   receivableChange: 'money',
+  openingReceivable: 'money',
   margin: 'money',
   piecesReceived: 'count',
   weightReceived: 't',

@@ -48,6 +48,8 @@ export const toDate = ({ to }: DayRange): DayRange => ({ from: '0000-01-01', to 
 /** The range's last day, or today while the range still runs. */
 export const endSoFar = ({ to }: DayRange, today: Day) => (to < today ? to : today);
 
+export const isSameRange = (a: DayRange, b: DayRange) => a.from === b.from && a.to === b.to;
+
 export const holds = ({ from, to }: DayRange, day: Day) => from <= day && day <= to;
 
 const lengthOf = ({ from, to }: DayRange) => (Date.parse(to) - Date.parse(from)) / DAY + 1;

@@ -26,11 +26,11 @@ export const usePerformance = (month: string) =>
     placeholderData: keepPreviousData,
   });
 
-type Asked<Value> = Loadable<Value> & { isFetching: boolean; isPlaceholderData: boolean };
+type QueryState<Value> = Loadable<Value> & { isFetching: boolean; isPlaceholderData: boolean };
 
-/** Leaves out figures that answer an earlier question, or that a failed refresh would leave standing. */
-export function currentAnswer<Value>(asked: Asked<Value>): Loadable<Value> {
-  const { data, error, refetch, isFetching, isPlaceholderData } = asked;
+/** Drops data that belongs to the previous query key, or that is stale after a failed refetch. */
+export function selectCurrentResult<Value>(query: QueryState<Value>): Loadable<Value> {
+  const { data, error, refetch, isFetching, isPlaceholderData } = query;
   return {
     data: isPlaceholderData || error ? undefined : data,
     error: isFetching ? null : error,

@@ -16,13 +16,13 @@ const figuresOf = (money: Money, balance: { receivable: number } | { receivableC
     margin: total(money, 'invoice') - total(money, 'cost'),
   });
 
-/** With what was owed before the range, the months' changes add up to the receivable. */
-function monthRows(inRange: Money, untilEnd: Money) {
-  const monthFigures = (money: Money) => figuresOf(money, { receivableChange: owed(money) });
-  const rows = rowsBy('month', inRange, entry => monthOf(entry.when), monthFigures).reverse();
-  const owedBefore = owed(untilEnd) - owed(inRange);
-  if (owedBefore !== 0) {
-    rows.push({ tab: 'month', id: '', name: null, figures: figures({ receivable: owedBefore }) });
+/** The opening receivable plus each month's change equals the summary's receivable. */
+function buildMonthRows(inRange: Money, untilEnd: Money) {
+  const getMonthFigures = (money: Money) => figuresOf(money, { receivableChange: owed(money) });
+  const rows = rowsBy('month', inRange, entry => monthOf(entry.when), getMonthFigures).reverse();
+  const openingReceivable = owed(untilEnd) - owed(inRange);
+  if (openingReceivable !== 0) {
+    rows.push({ tab: 'month', id: '', name: null, figures: figures({ openingReceivable }) });
   }
   return rows;
 }
@@ -42,6 +42,6 @@ export const financial: Definition = async ({ range, filters }) => {
   });
   return {
     summary: figuresOf(inRange, { receivable: owed(untilEnd) }),
-    rows: [...projectRows, ...monthRows(inRange, untilEnd)],
+    rows: [...projectRows, ...buildMonthRows(inRange, untilEnd)],
   };
 };

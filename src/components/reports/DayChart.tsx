@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { G, Line, Rect, Text } from 'react-native-svg';
 import { colors, space, typography } from '@/constants';
 import { formatNumber } from '@/utils';
@@ -9,7 +9,7 @@ const PLOT = { left: 44, top: 10, bottom: HEIGHT - 22 };
 const LABELLED_DAYS = [1, 5, 10, 15, 20, 25, 30];
 const LABEL = {
   fontSize: typography.small.fontSize,
-  fontFamily: Platform.select({ web: 'sans-serif' }),
+  fontFamily: 'System',
   fill: colors.quiet,
 };
 

@@ -41,7 +41,7 @@ export function ProjectChip(props: OneOrAll) {
   }));
   return (
     <MenuChip
-      title={t('reports.tabs.project')}
+      title={t('reports.project')}
       all={t('reports.allProjects')}
       choices={choices}
       {...props}

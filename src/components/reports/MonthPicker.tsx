@@ -22,7 +22,7 @@ export function MonthPicker({ month, latest, onChange }: Props) {
   async function open() {
     const months = Array.from({ length: MONTHS_LISTED }, (_, back) => addMonths(latest, -back));
     const choices = months.map(value => ({ value, label: formatMonth(value) }));
-    onChange((await choose({ title: t('reports.tabs.month'), choices, selected: month })) ?? month);
+    onChange((await choose({ title: t('reports.month'), choices, selected: month })) ?? month);
   }
 
   return (

@@ -5,7 +5,7 @@ import type { Performance } from '@core/reports/results';
 import { dotted, formatDay } from '@/utils';
 import { Card, Row, Rows, Tabs } from '../common';
 import { DayChart } from './DayChart';
-import { formatFigure } from './words';
+import { formatFigure } from './formatting';
 
 const CHARTED = ['cutLength', 'partCount', 'hours'] as const;
 export type Charted = (typeof CHARTED)[number];
@@ -27,7 +27,7 @@ export function PerformanceDays({ month, days, charted, onChart }: Props) {
     return figures?.find(({ label }) => label === charted)?.value ?? 0;
   });
 
-  function inWords(figure: Figure) {
+  function describeFigure(figure: Figure) {
     const { label, value } = figure;
     if (label === 'partCount') return t('common.pieces', { count: value ?? 0 });
     if (label !== 'scrapRate') return formatFigure(figure);
@@ -37,13 +37,13 @@ export function PerformanceDays({ month, days, charted, onChart }: Props) {
   return (
     <>
       <Tabs tabs={tabs} selected={charted} onSelect={onChart} />
-      <Card>
+      <Card title={t(`reports.performance.chartTitles.${charted}`)}>
         <DayChart label={chartLabel} values={values} />
       </Card>
       <Card title={t('reports.performance.byDay')}>
         <Rows>
           {[...days].reverse().map(({ day, figures }) => (
-            <Row key={day} title={formatDay(day)} detail={dotted(...figures.map(inWords))} />
+            <Row key={day} title={formatDay(day)} detail={dotted(...figures.map(describeFigure))} />
           ))}
         </Rows>
       </Card>

@@ -1,13 +1,14 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { monthAround, weekAround, whyNotRange, yearAround } from '@core/reports/range';
+import { isSameRange, monthAround, weekAround, whyNotRange, yearAround } from '@core/reports/range';
 import type { DayRange } from '@core/reports/range';
 import type { Day } from '@core/shop/time';
-import { Button, Chip, ErrorNotice, Inline, Text } from '../common';
+import { formatDay } from '@/utils';
+import { Chip, ErrorNotice, Inline, Text } from '../common';
 import { useSheets } from '../overlay';
 import { Calendar } from './Calendar';
-import { formatRange } from './words';
+import { formatRange } from './formatting';
 
 const quickRanges = (today: Day) =>
   [
@@ -25,40 +26,40 @@ interface Props {
   onChange(range: DayRange): void;
 }
 
+/** The second tap applies the range: on a small phone a button under the calendar is off screen. */
 function RangeSheet({ range, today, onChange }: Props) {
   const { t } = useTranslation();
-  const [draft, setDraft] = useState(range);
-  const [awaitsLastDay, setAwaitsLastDay] = useState(false);
-  const obstacle = whyNotRange(draft);
+  const [firstDay, setFirstDay] = useState<Day | null>(null);
+  const [rangeError, setRangeError] = useState<Error | null>(null);
+  const highlightedRange = firstDay ? { from: firstDay, to: firstDay } : range;
 
-  function pick(day: Day) {
-    const [from, to] = [awaitsLastDay ? draft.from : day, day].sort();
-    setDraft({ from, to });
-    setAwaitsLastDay(!awaitsLastDay);
+  function selectDay(day: Day) {
+    if (!firstDay) return setFirstDay(day);
+    const [from, to] = [firstDay, day].sort();
+    const error = whyNotRange({ from, to });
+    if (error) setRangeError(error);
+    else onChange({ from, to });
   }
 
   return (
     <>
       <Inline wrap>
-        {quickRanges(today).map(([name, quick]) => (
+        {quickRanges(today).map(([name, preset]) => (
           <Chip
             key={name}
             label={t(`reports.range.${name}`)}
-            selected={quick.from === draft.from && quick.to === draft.to}
-            onPress={() => onChange(quick)}
+            selected={!firstDay && isSameRange(preset, range)}
+            onPress={() => onChange(preset)}
           />
         ))}
       </Inline>
       <Text quiet aria-live="polite">
-        {t(awaitsLastDay ? 'reports.range.tapLast' : 'reports.range.tapFirst')}
+        {firstDay
+          ? t('reports.range.tapLast', { day: formatDay(firstDay) })
+          : t('reports.range.tapFirst')}
       </Text>
-      <Calendar range={draft} today={today} onPick={pick} />
-      <ErrorNotice error={obstacle} />
-      <Button
-        label={t('reports.range.show', { range: formatRange(draft) })}
-        disabled={obstacle !== null}
-        onPress={() => onChange(draft)}
-      />
+      <ErrorNotice error={rangeError} />
+      <Calendar range={highlightedRange} today={today} onPick={selectDay} />
     </>
   );
 }

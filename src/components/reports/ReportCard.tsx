@@ -10,10 +10,10 @@ import Moon from 'lucide-react-native/icons/moon';
 import { useTranslation } from 'react-i18next';
 import type { Figure, FigureLabel } from '@core/reports/figures';
 import type { Currency, ReportRow, RowStatus } from '@core/reports/results';
-import { colors, size, type Tone } from '@/constants';
+import { colors, size, tones, type Tone } from '@/constants';
 import { dotted, formatDay } from '@/utils';
 import { Card, Inline, Progress, Stack, Tag, Text, type TagLook } from '../common';
-import { rowTitle, shownFigure } from './words';
+import { getFigureProps, rowTitle } from './formatting';
 
 export const STATUS_LOOKS: Record<RowStatus, TagLook> = {
   onBudget: { tone: 'good', icon: Smile },
@@ -34,7 +34,7 @@ function barTone({ label, value }: Figure): Tone {
   return value > 90 ? 'warning' : 'good';
 }
 
-const FigureLine = ({ label, value, color }: ReturnType<typeof shownFigure>) => (
+const FigureLine = ({ label, value, color }: ReturnType<typeof getFigureProps>) => (
   <Inline spread wrap accessible role="group" aria-label={`${label}: ${value}`}>
     <Text quiet>{label}</Text>
     <Text variant="strong" color={color}>
@@ -44,13 +44,32 @@ const FigureLine = ({ label, value, color }: ReturnType<typeof shownFigure>) => 
 );
 
 function FigureBar({ figure }: { figure: Figure }) {
-  const shown = shownFigure(figure);
+  const props = getFigureProps(figure);
   if (figure.value === null) return null;
   return (
     <Stack gap="xs">
-      <FigureLine {...shown} />
-      <Progress label={shown.label} share={figure.value / 100} tone={barTone(figure)} />
+      <FigureLine {...props} />
+      <Progress label={props.label} share={figure.value / 100} tone={barTone(figure)} />
     </Stack>
+  );
+}
+
+const FACE_ICONS = [Smile, Neutral, Sad];
+/** At a tag's icon size the three faces cannot be told apart. */
+const FACE_SIZE = 32;
+
+function StatusLabel({ status }: { status: RowStatus }) {
+  const { t } = useTranslation();
+  const { tone, icon: Icon } = STATUS_LOOKS[status];
+  const label = t(`reports.statuses.${status}`);
+  if (!FACE_ICONS.includes(Icon)) return <Tag tone={tone} icon={Icon} label={label} />;
+  return (
+    <Inline>
+      <Text variant="label" color={tones[tone].ink}>
+        {label}
+      </Text>
+      <Icon size={FACE_SIZE} color={tones[tone].ink} />
+    </Inline>
   );
 }
 
@@ -64,24 +83,23 @@ interface Props {
 export function ReportCard({ row, currency, bars = [], onPress }: Props) {
   const { t } = useTranslation();
   const { status, date, details = [] } = row;
-  const facts = dotted(
-    ...details,
-    date && t(`reports.dates.${date.label}`, { day: formatDay(date.day) }),
-  );
-  const tag = status && <Tag {...STATUS_LOOKS[status]} label={t(`reports.statuses.${status}`)} />;
+  const statusLabel = status && <StatusLabel status={status} />;
   return (
     <Card
       title={rowTitle(row)}
-      aside={onPress ? <ChevronRight size={size.icon} color={colors.quiet} /> : tag}
+      aside={onPress ? <ChevronRight size={size.icon} color={colors.quiet} /> : statusLabel}
       onPress={onPress}
     >
       <Stack gap="xs">
-        {facts ? <Text quiet>{facts}</Text> : null}
+        {details.length > 0 && <Text quiet>{dotted(...details)}</Text>}
+        {date && (
+          <Text quiet>{t(`reports.dates.${date.label}`, { day: formatDay(date.day) })}</Text>
+        )}
         {row.figures.map(figure =>
           bars.includes(figure.label) ? (
             <FigureBar key={figure.label} figure={figure} />
           ) : (
-            <FigureLine key={figure.label} {...shownFigure(figure, currency)} />
+            <FigureLine key={figure.label} {...getFigureProps(figure, currency)} />
           ),
         )}
       </Stack>

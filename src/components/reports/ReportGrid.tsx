@@ -6,16 +6,15 @@ import { colors, space } from '@/constants';
 import { Card, IconTile, Row, Rows } from '../common';
 import { REPORTS } from './definitions';
 
-/** The screen's width that each column needs, for its longest label to stay on one line. */
-const COLUMN_WIDTH = 76;
-const MOST_COLUMNS = 5;
+/** Below this window width, the longest label wraps in a five-column grid. */
+const MIN_FIVE_COLUMN_WIDTH = 380;
 
-/** Home's way to the nine reports. */
+/** The Report Management card on Home, with one tile for each report. */
 export function ReportGrid() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
-  const columns = Math.min(MOST_COLUMNS, Math.floor(width / (COLUMN_WIDTH * fontScale)));
+  const columnCount = width >= MIN_FIVE_COLUMN_WIDTH * fontScale ? 5 : 3;
   return (
     <Card>
       <Rows>
@@ -29,7 +28,7 @@ export function ReportGrid() {
             icon={REPORTS[type].icon}
             tone="neutral"
             background={colors.ground}
-            width={`${Math.floor(100 / columns)}%`}
+            width={`${Math.floor(100 / columnCount)}%`}
             onPress={() => navigation.navigate('Report', { type })}
           />
         ))}

@@ -3,16 +3,16 @@ import type { Figure } from '@core/reports/figures';
 import type { Currency } from '@core/reports/results';
 import { typography } from '@/constants';
 import { Figures } from '../common';
-import { shownFigure } from './words';
+import { getFigureProps } from './formatting';
 
 interface Props {
-  of: { summary: Figure[]; currency?: Currency } | undefined;
-  /** They answer an earlier range or filter. They keep their room, so that no button moves. */
+  result: { summary: Figure[]; currency?: Currency } | undefined;
+  /** `result` is for the previous range or filter. It stays, dimmed, so that the layout is stable. */
   outdated: boolean;
 }
 
-export function Summary({ of: result, outdated }: Props) {
-  const figures = result?.summary.map(figure => shownFigure(figure, result.currency));
+export function Summary({ result, outdated }: Props) {
+  const figures = result?.summary.map(figure => getFigureProps(figure, result.currency));
   return (
     <View aria-hidden={outdated} style={[styles.summary, outdated && styles.outdated]}>
       {figures && <Figures figures={figures} />}
@@ -22,5 +22,5 @@ export function Summary({ of: result, outdated }: Props) {
 
 const styles = StyleSheet.create({
   summary: { minHeight: typography.heading.lineHeight + typography.caption.lineHeight },
-  outdated: { opacity: 0 },
+  outdated: { opacity: 0.25 },
 });

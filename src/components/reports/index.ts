@@ -1,5 +1,6 @@
 export { REPORTS } from './definitions';
 export { MonthPicker } from './MonthPicker';
+export { OfflineScreen } from './OfflineScreen';
 export { PerformanceDays, type Charted } from './PerformanceDays';
 export { ReportCard } from './ReportCard';
 export { ReportGrid } from './ReportGrid';

@@ -3,16 +3,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { monthOf } from '@core/reports/range';
 import { shopDay } from '@core/shop/time';
-import { Empty, Loaded, NeedsNetwork, Screen, WaitingScreen } from '@/components/common';
+import { Empty, Loaded, Screen, WaitingScreen } from '@/components/common';
 import {
   MonthPicker,
+  OfflineScreen,
   PerformanceDays,
   Summary,
   useRefresh,
   type Charted,
 } from '@/components/reports';
 import { useCompany, useUser } from '@/hooks';
-import { currentAnswer, usePerformance } from '@/hooks/useReports';
+import { selectCurrentResult, usePerformance } from '@/hooks/useReports';
 import { serverNow, useOffline } from '@/stores';
 
 export function PerformanceScreen() {
@@ -30,15 +31,9 @@ function Performance({ title, thisMonth }: { title: string; thisMonth: string })
   const [charted, setCharted] = useState<Charted>('cutLength');
   const performance = usePerformance(month);
   const refresh = useRefresh(performance.refetch);
-  const answer = currentAnswer(performance);
+  const current = selectCurrentResult(performance);
 
-  if (useOffline()) {
-    return (
-      <Screen title={title}>
-        <NeedsNetwork />
-      </Screen>
-    );
-  }
+  if (useOffline()) return <OfflineScreen title={title} />;
 
   return (
     <Screen
@@ -46,10 +41,10 @@ function Performance({ title, thisMonth }: { title: string; thisMonth: string })
       subtitle={user.name}
       action={refresh.button}
       refreshControl={refresh.control}
-      strip={<Summary of={performance.data} outdated={!answer.data} />}
+      strip={!current.error && <Summary result={performance.data} outdated={!current.data} />}
     >
       <MonthPicker month={month} latest={thisMonth} onChange={setMonth} />
-      <Loaded from={answer}>
+      <Loaded from={current}>
         {({ days }) =>
           days.length > 0 ? (
             <PerformanceDays month={month} days={days} charted={charted} onChart={setCharted} />

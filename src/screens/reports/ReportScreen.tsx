@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReportRow, ReportTab } from '@core/reports/results';
 import { shopDay, type Day } from '@core/shop/time';
-import { NeedsNetwork, PagedList, Screen, Tabs, WaitingScreen } from '@/components/common';
-import { ReportCard, ReportNotes, REPORTS, Summary } from '@/components/reports';
+import { PagedList, Screen, Tabs, WaitingScreen } from '@/components/common';
+import { OfflineScreen, ReportCard, ReportNotes, REPORTS, Summary } from '@/components/reports';
 import { useRefresh, useReportFilters } from '@/components/reports';
 import { useCompany, useProjectName } from '@/hooks';
-import { currentAnswer, useReport } from '@/hooks/useReports';
+import { selectCurrentResult, useReport } from '@/hooks/useReports';
 import type { ScreenProps } from '@/navigation/types';
 import { serverNow, useOffline } from '@/stores';
 import { dotted, formatTime } from '@/utils';
@@ -31,33 +31,27 @@ function Report({ route: { params }, navigation, title, today }: Props) {
   const projectName = useProjectName(params.projectId);
   const [chosenTab, chooseTab] = useState<ReportTab>();
 
-  if (useOffline()) {
-    return (
-      <Screen title={title}>
-        <NeedsNetwork />
-      </Screen>
-    );
-  }
+  if (useOffline()) return <OfflineScreen title={title} />;
 
   const tabs = (filters.projectId && detailTabs) || mainTabs;
   const tab = tabs.find(key => key === chosenTab) ?? tabs[0];
-  const answer = currentAnswer(report);
-  const pages = answer.data?.pages.slice(0, tab === paged ? undefined : 1);
+  const current = selectCurrentResult(report);
+  const pages = current.data?.pages.slice(0, tab === paged ? undefined : 1);
   const hasMore = pages !== undefined && tab === paged && report.hasNextPage;
   const rows = {
-    ...answer,
+    ...current,
     data: pages?.flatMap(page => page.rows.filter(row => row.tab === tab)),
     hasMore,
     loadMore: () => hasMore && report.fetchNextPage({ cancelRefetch: false }),
   };
 
-  function opener({ id }: ReportRow) {
+  function getRowAction({ id }: ReportRow) {
     if (tab === 'plate') return () => navigation.navigate('Job', { jobId: id });
     if (tab === 'project' && detailTabs)
       return () => navigation.push('Report', { type, projectId: id, range });
   }
 
-  const result = report.data?.pages[0];
+  const result = current.error ? undefined : report.data?.pages[0];
   const updated = result && t('reports.updated', { time: formatTime(result.generatedAt) });
   return (
     <Screen
@@ -65,7 +59,7 @@ function Report({ route: { params }, navigation, title, today }: Props) {
       title={title}
       subtitle={dotted(projectName, updated)}
       action={refresh.button}
-      strip={<Summary of={result} outdated={!pages} />}
+      strip={!current.error && <Summary result={result} outdated={!pages} />}
     >
       <PagedList
         from={rows}
@@ -85,7 +79,12 @@ function Report({ route: { params }, navigation, title, today }: Props) {
           </>
         }
         renderItem={row => (
-          <ReportCard row={row} currency={result?.currency} bars={bars} onPress={opener(row)} />
+          <ReportCard
+            row={row}
+            currency={result?.currency}
+            bars={bars}
+            onPress={getRowAction(row)}
+          />
         )}
       />
     </Screen>
