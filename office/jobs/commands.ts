@@ -31,7 +31,7 @@ export const importJobCommand = withReadingOptions(
     .argument('<program>', 'the file that goes to the machine')
     .option('--material <grade>', 'of the plate, as S355J2')
     .option('--thickness <mm>', 'of the plate', flags.thicknessFlag)
-    .option('--plate <size>', 'in mm, as 3000x1500', flags.plateFlag)
+    .option('--plate <size>', 'in mm, as 3000x1500', flags.parsePlateSize)
     .option('--drawing <file>', 'the nest as DXF, PNG or JPEG')
     .option('--parts <file>', 'the part list as CSV')
     .option('--job <number>', "(default: the program's file name)")

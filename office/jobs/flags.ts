@@ -25,12 +25,16 @@ export const densityFlag = flag(decimal([], { min: 100, max: 25_000 }));
 export const platesFlag = flag(wholeNumber([], { min: 1, max: 200 }));
 export const dayFlag = flag(day([]));
 
-export function plateFlag(typed: string): PlateSize {
-  const [, first, second, unit] =
-    /^([\d.,]+) ?[x×*] ?([\d.,]+) ?([a-z]*)$/i.exec(typed.trim()) ?? [];
-  if (!first) throw new InvalidArgumentError('Write it as 3000x1500, or as 96x48in.');
-  const side = length(10, 100_000);
-  return { length: side(first + unit), width: side(second + unit) };
+/** A unit on only one side applies to both. */
+export function parsePlateSize(text: string): PlateSize {
+  const [, firstSide, firstUnit, secondSide, secondUnit] =
+    /^([\d.,]+) ?([a-z]*) ?[x×*] ?([\d.,]+) ?([a-z]*)$/i.exec(text.trim()) ?? [];
+  if (!firstSide) throw new InvalidArgumentError('Write it as 3000x1500, or as 96x48in.');
+  const parseSide = length(10, 100_000);
+  return {
+    length: parseSide(firstSide + (firstUnit || secondUnit)),
+    width: parseSide(secondSide + (secondUnit || firstUnit)),
+  };
 }
 
 export function torchFlag(typed: string) {

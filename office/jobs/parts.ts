@@ -40,10 +40,12 @@ function createPart(id: string, projectId: string, line: JobLine, plan: NestPlan
   return { part, qty, isNew: true, drawing };
 }
 
-async function hasItsShape(part: Part, { figure, listed }: JobLine, kerf: number) {
-  if (figure && part.drawingKey) {
-    const [recorded] = decodeDrawing(await readMedia(part.drawingKey)).shapes;
-    return areAlike(new Figure(recorded), figure, kerf);
+/** Compares areas where either the record or the line has no drawing. */
+async function matchesRecordedShape(part: Part, { figure, listed }: JobLine, kerf: number) {
+  const drawing = figure && part.drawingKey ? await readMedia(part.drawingKey) : null;
+  if (figure && drawing) {
+    const [recordedShape] = decodeDrawing(drawing).shapes;
+    return areAlike(new Figure(recordedShape), figure, kerf);
   }
   const area = listed?.area || figure?.area || part.area;
   return Math.abs(area - part.area) <= part.perimeter * kerf + part.area / 100;
@@ -56,7 +58,7 @@ async function changeTo(part: Part, line: JobLine, { stock, kerf }: NestPlan) {
   if (Math.abs((densityOf(material) ?? NaN) - (densityOf(stock.material) ?? NaN)) > SAME_METAL) {
     return `${partNo} is made of ${material}`;
   }
-  return (await hasItsShape(part, line, kerf)) ? null : `${partNo} has another shape`;
+  return (await matchesRecordedShape(part, line, kerf)) ? null : `${partNo} has another shape`;
 }
 
 function describeChanges(changes: string[], changedLines: JobLine[]): string {

@@ -71,7 +71,7 @@ const placesOf = (paths: Path[]) =>
 function compare(drawn: Nest, program: ProgramNest, cuts: EdgeIndex, reach: number) {
   const lines = drawn.pieces.flatMap(({ outline, holes }) => [outline, ...holes]);
   const shown = new EdgeIndex([...lines, ...drawn.strays, ...drawn.marks]);
-  const unshown = program.wholeLoops.filter(
+  const unshown = program.separateLoops.filter(
     loop => alongside(loop, shown, reach).share < LEAST_SHOWN,
   );
   const uncut: Path[] = [];
@@ -106,6 +106,19 @@ function checkCutPiecesAreClosed(drawn: Nest, program: Nest, tolerance: number):
   throw new InputError([problem, ...drawn.warnings].join(' '));
 }
 
+/** An area between shared cuts may be a piece or scrap, so a missing one is only a warning. */
+function describeUndrawnAreas(drawn: Nest, program: Nest, tolerance: number): string[] {
+  if (drawn.pieces.length >= program.pieces.length) return [];
+  const edges = new EdgeIndex(drawn.pieces.flatMap(({ outline, holes }) => [outline, ...holes]));
+  const undrawn = program.pieces
+    .map(piece => piece.outline)
+    .filter(outline => alongside(outline, edges, tolerance).share < LEAST_SHOWN);
+  if (undrawn.length === 0) return [];
+  return [
+    `The program also cuts out areas at ${placesOf(undrawn)}. They are not drawn, so they count as scrap.`,
+  ];
+}
+
 /**
  * Returns the drawn pieces with the program's cuts, in machine coordinates.
  * Throws an `InputError` if the two differ by more than `tolerance` mm.
@@ -124,7 +137,7 @@ export function combineNests(drawn: Nest, program: ProgramNest, tolerance: numbe
 
   const holes = nest.pieces.flatMap(piece => piece.holes);
   const uncutHoles = holes.filter(hole => alongside(hole, cuts, tolerance).share < LEAST_CUT);
-  const warnings = [...nest.warnings];
+  const warnings = [...nest.warnings, ...describeUndrawnAreas(nest, program, tolerance)];
   if (uncutHoles.length > 0)
     warnings.push(`The program does not cut the holes at ${placesOf(uncutHoles)}.`);
   return {

@@ -12,7 +12,7 @@ import { compose, inOwnPlane, moving, scaling, turning, type Transform } from '.
 
 const DEEPEST_BLOCK = 16;
 /** Names that CAD makes up, which are nobody's part number. */
-const MADE_UP_NAME = /^(\*|A\$C|(block|group)[ _-]?\d*$|SW_)/i;
+const MADE_UP_NAME = /^(\*|A\$C|(block|group|sketch|(shape2d)?view)[ _-]?\d*$|SW_|SE$)/i;
 
 export type Sketch = Record<Role, Contour[]> & { labels: Label[] };
 

@@ -46,6 +46,10 @@ export class Flow implements Variables {
     this.allowance = text.length + MOST_REPEATED;
   }
 
+  get isAtLastLine(): boolean {
+    return this.line === this.lines.length;
+  }
+
   *blocks(): Generator<{ words: Words; comments: string[] }> {
     while (this.next < this.lines.length) {
       const line = this.readLine();

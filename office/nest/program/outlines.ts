@@ -66,16 +66,19 @@ function endsAtOtherCut(cut: Contour, index: EdgeIndex): boolean {
     .some(other => meetings({ from, to, contour: cut }, other, LOOSE).length > 0);
 }
 
-/** `whole` holds the outlines that a single cut closes. `all` adds the other outlines and open cuts. */
-export function findOutlines(cuts: Contour[]): { whole: Contour[]; all: Contour[] } {
+/**
+ * `whole` holds the outlines that a single cut closes, and `tabbed` those closed across tabs.
+ * `all` adds the outlines that share an edge, and the cuts that stay open.
+ */
+export function findOutlines(cuts: Contour[]): Record<'whole' | 'tabbed' | 'all', Contour[]> {
   const loopsByCut = cuts.map(loopsOf);
   const whole = loopsByCut.flat();
   const openCuts = cuts.filter((_, cutIndex) => loopsByCut[cutIndex].length === 0);
-  if (openCuts.length === 0) return { whole, all: whole };
+  if (openCuts.length === 0) return { whole, tabbed: [], all: whole };
 
   const index = new EdgeIndex(cuts);
   const tabs = tabsBetween(openCuts.filter(cut => !endsAtOtherCut(cut, index)));
   const joined = join(edgesOf([...openCuts, ...tabs]), TIGHT);
-  const all = closeOnSharedEdges([...whole, ...joined.filter(isClosed)], joined.filter(isOpen));
-  return { whole, all };
+  const tabbed = joined.filter(isClosed);
+  return { whole, tabbed, all: closeOnSharedEdges([...whole, ...tabbed], joined.filter(isOpen)) };
 }

@@ -25,12 +25,15 @@ export interface ProgramOptions {
 export interface ProgramNest extends Nest {
   remarks: Remarks;
   compensatesKerf: boolean;
-  /** The outlines and holes that are each made by one cut. */
-  wholeLoops: Contour[];
+  /** The outlines and holes that close without a neighbour's edge. */
+  separateLoops: Contour[];
 }
 
-function run(text: string, control: Control): string[] {
-  const flow = new Flow(text);
+const TRUNCATED_MESSAGE = 'the program stops in the middle of a cut, so the file is cut short.';
+
+/** Runs `text` on `control`, and returns its distinct comments. An `InputError` names its line. */
+function runProgram(text: string, control: Control): string[] {
+  const flow = new Flow(text.trimEnd());
   const allComments = new Set<string>();
   try {
     for (const { words, comments } of flow.blocks()) {
@@ -41,15 +44,20 @@ function run(text: string, control: Control): string[] {
       control.executeBlock(words);
       if (control.hasEnded) break;
     }
-    control.hasEnded ||= text.trimEnd().endsWith('%');
-    if (control.head.isCutting && !control.hasEnded) {
-      throw new InputError('the program stops in the middle of a cut, so the file is cut short.');
+  } catch (error) {
+    if (!(error instanceof InputError)) throw error;
+    // As an `Undrawable`, a truncated program would be accepted together with a drawing.
+    if (flow.isAtLastLine && control.head.tool) {
+      throw new InputError(`Line ${flow.line}: ${TRUNCATED_MESSAGE}`);
     }
-    control.head.switchOff();
-  } catch (problem) {
-    if (problem instanceof InputError) problem.message = `Line ${flow.line}: ${problem.message}`;
-    throw problem;
+    error.message = `Line ${flow.line}: ${error.message}`;
+    throw error;
   }
+  control.hasEnded ||= text.trimEnd().endsWith('%');
+  if (control.head.isCutting && !control.hasEnded) {
+    throw new InputError(`Line ${flow.line}: ${TRUNCATED_MESSAGE}`);
+  }
+  control.head.switchOff();
   return [...allComments];
 }
 
@@ -71,11 +79,11 @@ export function readProgram(bytes: Uint8Array, options: ProgramOptions): Program
     ...(units && { units }),
   });
   const text = decodeText(bytes);
-  const comments = run(text, control);
+  const comments = runProgram(text, control);
   const { torch: cuts, marker: marks } = control.head.paths;
   if (cuts.length + marks.length === 0) throw nothingCut(text, options);
 
-  const { whole, all } = findOutlines(cuts);
+  const { whole, tabbed, all } = findOutlines(cuts);
   const { pieces, strays: open, warnings } = findPieces(all);
   const strays = open.filter(stray => pathLength(stray) > LONGEST_LEAD);
   if (!control.hasEnded) warnings.push('The program has no M2 or M30. Is the file whole?');
@@ -97,6 +105,6 @@ export function readProgram(bytes: Uint8Array, options: ProgramOptions): Program
     mmPerUnit: control.mmPerUnit,
     remarks: readRemarks(comments, control.mmPerUnit),
     compensatesKerf: control.compensatesKerf,
-    wholeLoops: whole,
+    separateLoops: [...whole, ...tabbed],
   };
 }
