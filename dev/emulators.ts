@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createWriteStream, mkdirSync, writeFileSync } from 'node:fs';
-import type { CallName } from '@core/calls';
+import { calls, type CallName } from '@core/calls';
 import firebase from '../firebase.json';
 import { buildFunctions } from './buildFunctions';
 import { DEMO_PROJECT, HOST } from './emulatorEnv';
@@ -74,7 +74,7 @@ export async function ensureEmulators(options?: Options) {
 }
 
 /** The emulator starts a worker at a function's first call, which takes a second or two. */
-export async function warmFunctions(names: CallName[]): Promise<void> {
+export async function warmFunctions(names = Object.keys(calls) as CallName[]): Promise<void> {
   const { projectId, region } = DEMO_PROJECT;
   for (const name of names) {
     await fetch(

@@ -1,5 +1,4 @@
 import { createServer, mergeConfig } from 'vite';
-import { calls, type CallName } from '@core/calls';
 import { runCommand } from './command';
 import { seedDemoShop } from './demo';
 import { LOGINS } from './demo/cast';
@@ -38,6 +37,6 @@ runCommand(async atExit => {
   await machines.start();
   console.log(welcome());
 
-  await warmFunctions(Object.keys(calls) as CallName[]);
+  await warmFunctions();
   return new Promise(() => {});
 });

@@ -1,25 +1,36 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { runCommand } from './command';
-import { startEmulators } from './emulators';
+import { seedDemoShop } from './demo';
+import { emulatorEnv } from './emulatorEnv';
+import { startEmulators, warmFunctions } from './emulators';
 import { findChromium } from './prerequisites';
 import { serveBuild } from './web/vite';
 
-async function npx(...command: string[]): Promise<number> {
-  const [code] = await once(spawn('npx', command, { stdio: 'inherit' }), 'exit');
-  return code ?? 1;
+/** Runs `npx ...args` with this process's terminal, and returns its exit code. */
+async function runNpx(...args: string[]): Promise<number> {
+  const [exitCode] = await once(spawn('npx', args, { stdio: 'inherit' }), 'exit');
+  return exitCode ?? 1;
 }
 
-// Starts what the server or the browser tests need, and runs them with any further arguments.
+// Usage: test.ts server|e2e [runner arguments]. It starts the services that the suite needs.
 runCommand(async atExit => {
-  const [suite, ...args] = process.argv.slice(2);
+  const [suite, ...runnerArgs] = process.argv.slice(2);
   if (suite === 'server') {
     atExit((await startEmulators({ only: ['auth', 'firestore'] })).stop);
-    return npx('jest', ...args, '--maxWorkers=3', '--selectProjects=server');
+    return runNpx('jest', ...runnerArgs, '--maxWorkers=3', '--selectProjects=server');
   }
 
   findChromium();
-  const started = [startEmulators(), serveBuild('dev/web')];
-  await Promise.all(started.map(async service => atExit((await service).stop)));
-  return npx('playwright', 'test', ...args);
+  Object.assign(process.env, emulatorEnv());
+  const services = [startEmulators(), serveBuild('dev/web')];
+  await Promise.all(services.map(async service => atExit((await service).stop)));
+  await Promise.all([seedDemoShop(), warmFunctions()]);
+
+  // Arguments select Playwright tests, so the Jest screen tests run only without any.
+  if (runnerArgs.length === 0) {
+    const exitCode = await runNpx('jest', '--selectProjects=screens');
+    if (exitCode !== 0) return exitCode;
+  }
+  return runNpx('playwright', 'test', ...runnerArgs);
 });

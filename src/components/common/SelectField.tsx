@@ -34,7 +34,7 @@ export function SelectField<Value>({ choices, value, onChange, ...text }: Props<
         onPress={open}
         style={[fieldStyles.box, styles.box, Boolean(text.error) && fieldStyles.invalid]}
       >
-        <Text variant={chosen ? 'strong' : 'body'} quiet={!chosen}>
+        <Text variant={chosen ? 'strong' : 'body'} quiet={!chosen} style={styles.value}>
           {shown}
         </Text>
         <ChevronDown size={size.icon} color={colors.quiet} />
@@ -44,5 +44,6 @@ export function SelectField<Value>({ choices, value, onChange, ...text }: Props<
 }
 
 const styles = StyleSheet.create({
-  box: { justifyContent: 'space-between', gap: space.sm, paddingHorizontal: space.md },
+  box: { gap: space.sm, paddingHorizontal: space.md },
+  value: { flex: 1 },
 });

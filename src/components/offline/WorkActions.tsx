@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useQueue } from '@/hooks';
+import type { Routes } from '@/navigation';
 import { isEditable, type QueueItem } from '@/services/queue';
 import { Button, ErrorNotice, Inline } from '../common';
 import { useSheets } from '../overlay';
@@ -9,7 +11,7 @@ import { useSheets } from '../overlay';
 /** What can be done with a pending or failed item. */
 export function WorkActions({ item }: { item: QueueItem }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const navigation = useNavigation<NativeStackNavigationProp<Routes>>();
   const { confirm } = useSheets();
   const queue = useQueue();
   const queuedId = item.input.id;
@@ -18,16 +20,17 @@ export function WorkActions({ item }: { item: QueueItem }) {
   });
   const reason = item.refusal?.reason;
 
-  function edit() {
+  // `navigate` would only replace the params when a list of the same route is on top.
+  function openEditForm() {
     switch (item.call) {
       case 'confirmDataTransfer':
-        return navigation.navigate('DataTransfer', { jobId: item.input.jobId, queuedId });
+        return navigation.push('DataTransfer', { jobId: item.input.jobId, queuedId });
       case 'submitCutReport':
-        return navigation.navigate('CutReport', { jobId: item.input.jobId, queuedId });
+        return navigation.push('CutReport', { jobId: item.input.jobId, queuedId });
       case 'submitProcessReport':
-        return navigation.navigate('ProcessReport', { queuedId });
+        return navigation.push('ProcessReport', { queuedId });
       case 'submitInspection':
-        return navigation.navigate('Inspection', { queuedId });
+        return navigation.push('Inspection', { queuedId });
     }
   }
 
@@ -58,7 +61,13 @@ export function WorkActions({ item }: { item: QueueItem }) {
           />
         )}
         {isEditable(item) && (
-          <Button compact fill variant="secondary" label={t('offline.edit')} onPress={edit} />
+          <Button
+            compact
+            fill
+            variant="secondary"
+            label={t('offline.edit')}
+            onPress={openEditForm}
+          />
         )}
         <Button
           compact

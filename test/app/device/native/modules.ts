@@ -24,6 +24,7 @@ Object.assign(NativeModules, {
     getValues: async (_, keys) => keys.map(key => ({ key, value: phone.stored.get(key) })),
     setValues: async (_, rows) => rows.forEach(row => phone.stored.set(row.key, row.value)),
     removeValues: async (_, keys) => keys.forEach(key => phone.stored.delete(key)),
+    getKeys: async () => [...phone.stored.keys()],
   },
   RNCNetInfo: { ...emitter, configure() {}, getCurrentState: async () => phone.network },
   RNGetRandomValues: { getRandomBase64: length => randomBytes(length).toString('base64') },
