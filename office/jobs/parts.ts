@@ -6,7 +6,7 @@ import { InputError } from '../csv';
 import { partDrawing } from '../nest/drawing';
 import { Figure } from '../nest/geometry/figure';
 import { firstFew } from '../nest/nest';
-import { areAlike } from '../nest/shapes';
+import { matchesWithinKerf } from '../nest/shapes';
 import type { JobLine } from './jobLines';
 import { checkListed, figuresOf } from './partFigures';
 import type { NestPlan } from './planNest';
@@ -45,7 +45,7 @@ async function matchesRecordedShape(part: Part, { figure, listed }: JobLine, ker
   const drawing = figure && part.drawingKey ? await readMedia(part.drawingKey) : null;
   if (figure && drawing) {
     const [recordedShape] = decodeDrawing(drawing).shapes;
-    return areAlike(new Figure(recordedShape), figure, kerf);
+    return matchesWithinKerf(new Figure(recordedShape), figure, kerf);
   }
   const area = listed?.area || figure?.area || part.area;
   return Math.abs(area - part.area) <= part.perimeter * kerf + part.area / 100;

@@ -1,13 +1,20 @@
+import { pathLength, signedArea } from '@core/drawing/paths';
 import { IN_PLACE } from '@core/drawing/placement';
 import type { Placement } from '@core/drawing/types';
 import { LIMITS } from '@core/fields';
+import { InputError } from '../csv';
 import { Figure } from './geometry/figure';
+import { squareUp } from './geometry/squareUp';
 import type { FoundPiece } from './nest';
 
 /** Within this, in mm, two pieces are drawn with one shape. */
 export const SAME_SHAPE = 0.015;
 /** Within this they are the same part, rounded differently. */
 const SAME_PART = 0.2;
+/** A polygon that approximates a circle has thousands of candidate rotations per comparison. */
+const MAX_FAILED_SAMPLES = 20_000_000;
+/** The accuracy of a stored drawing. */
+const DRAWING_TOLERANCE_MM = 0.05;
 
 /** A piece, as a placed copy of the first piece of its shape. */
 export interface GroupedPiece extends FoundPiece {
@@ -17,7 +24,7 @@ export interface GroupedPiece extends FoundPiece {
   kind: Figure;
 }
 
-/** A necessary condition for two figures to match, and far cheaper than `placeOver`. */
+/** A necessary condition for two figures to match, and far cheaper than `findPlacement`. */
 function haveSameInvariants(a: Figure, b: Figure, tolerance: number): boolean {
   return (
     a.holes.length === b.holes.length &&
@@ -30,6 +37,7 @@ function haveSameInvariants(a: Figure, b: Figure, tolerance: number): boolean {
 /** Holds each distinct shape once, up to translation, rotation and reflection. */
 class ShapeIndex {
   private readonly buckets = new Map<number, Figure[]>();
+  private failedSampleCount = 0;
 
   constructor(private readonly tolerance: number) {}
 
@@ -39,13 +47,23 @@ class ShapeIndex {
     for (const candidateKey of [key, key - 1, key + 1]) {
       for (const shape of this.buckets.get(candidateKey) ?? []) {
         if (!haveSameInvariants(shape, figure, this.tolerance)) continue;
-        const placement = shape.placeOver(figure, this.tolerance);
+        const placement = shape.findPlacement(figure, this.tolerance, count =>
+          this.addFailedSamples(count),
+        );
         if (placement) return { shape, placement };
       }
     }
     const bucket = this.buckets.get(key) ?? [];
     if (bucket.length <= LIMITS.partNosPerJob) this.buckets.set(key, [...bucket, figure]);
     return { shape: figure, placement: { ...IN_PLACE, ...figure.centre } };
+  }
+
+  private addFailedSamples(count: number): void {
+    this.failedSampleCount += count;
+    if (this.failedSampleCount <= MAX_FAILED_SAMPLES) return;
+    throw new InputError(
+      'Too many near-round shapes are almost equal to tell them apart. Export their curves as arcs.',
+    );
   }
 }
 
@@ -61,8 +79,32 @@ export function groupShapes(pieces: FoundPiece[]): GroupedPiece[] {
   });
 }
 
-/** Whether no edge of either figure is further than `tolerance` from the other's. */
-export function areAlike(a: Figure, b: Figure, tolerance: number): boolean {
-  const reach = Math.max(tolerance, SAME_PART);
-  return a === b || Boolean(a.placeOver(b, reach) && b.placeOver(a, reach));
+const sortHolesByArea = ({ holes }: Figure) =>
+  holes.toSorted((a, b) => signedArea(a) - signedArea(b));
+
+/** For a round hole, twice the area difference over the perimeter is the difference in diameter. */
+function haveSameHoleSizes(a: Figure, b: Figure, tolerance: number): boolean {
+  const otherHoles = sortHolesByArea(b);
+  return sortHolesByArea(a).every((hole, index) => {
+    const areaDifference = Math.abs(signedArea(hole) - signedArea(otherHoles[index]));
+    const meanPerimeter = (pathLength(hole) + pathLength(otherHoles[index])) / 2;
+    return (2 * areaDifference) / meanPerimeter <= tolerance;
+  });
+}
+
+/** Whether edge positions, overall size and hole sizes all differ by at most `kerf`. */
+export function matchesWithinKerf(a: Figure, b: Figure, kerf: number): boolean {
+  const matchesWithin = (maxDistance: number) =>
+    Boolean(a.findPlacement(b, maxDistance) && b.findPlacement(a, maxDistance));
+  if (matchesWithin(SAME_PART)) return true;
+
+  // Opposite edges may each be off by `tolerance`, so the sizes need a check of their own.
+  const tolerance = kerf + DRAWING_TOLERANCE_MM;
+  const [sizeA, sizeB] = [squareUp(a.outline), squareUp(b.outline)];
+  return (
+    matchesWithin(tolerance) &&
+    Math.abs(sizeA.length - sizeB.length) <= tolerance &&
+    Math.abs(sizeA.width - sizeB.width) <= tolerance &&
+    haveSameHoleSizes(a, b, tolerance)
+  );
 }

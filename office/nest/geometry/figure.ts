@@ -64,6 +64,13 @@ function computeMaxRadius(path: Path): number {
   return maxRadius;
 }
 
+/** Each vertex, and the midpoint of each edge. */
+function samplePath(path: Path): Point[] {
+  const samples: Point[] = [];
+  forEachEdge(path, (from, to) => samples.push(from, pointAlong(from, to, 0.5)));
+  return samples;
+}
+
 /** An outline with its holes, moved to its own centre so that it can be laid over another. */
 export class Figure {
   /** Where its centre was. */
@@ -92,13 +99,27 @@ export class Figure {
     this.radii = [computeMaxRadius(this.outline), ...holeRadii.sort((a, b) => a - b)];
   }
 
-  /** How to place this figure so that all of the other is within `tolerance` of its edges. */
-  placeOver(other: Figure, tolerance: number): Placement | undefined {
+  /**
+   * Returns a placement of this figure that brings all of `other` within `tolerance` of its edges.
+   * `onMismatch` gets the sample count of each failed rotation, so that the caller can bound the work.
+   */
+  findPlacement(
+    other: Figure,
+    tolerance: number,
+    onMismatch?: (sampleCount: number) => void,
+  ): Placement | undefined {
     if (this.holes.length !== other.holes.length) return undefined;
+    const index = (this.index ??= new EdgeIndex(this.paths));
+    const samples = other.paths.flatMap(samplePath);
+    // It resumes at the last mismatch: on a near-round shape, one point rules out most rotations.
+    let cursor = 0;
     for (const turn of this.turnsOnto(other, tolerance)) {
-      if (other.paths.every(path => this.covers(path, turn, tolerance))) {
-        return { ...turn, ...other.centre };
+      let matchCount = 0;
+      while (index.touches(unplace(samples[cursor], turn), tolerance)) {
+        if (++matchCount === samples.length) return { ...turn, ...other.centre };
+        cursor = (cursor + 1) % samples.length;
       }
+      onMismatch?.(matchCount + 1);
     }
     return undefined;
   }
@@ -135,16 +156,5 @@ export class Figure {
         }
       }
     }
-  }
-
-  private covers({ vertices }: Path, turn: Placement, tolerance: number): boolean {
-    const index = (this.index ??= new EdgeIndex(this.paths));
-    return vertices.every((from, at) => {
-      const middle = pointAlong(from, vertices[(at + 1) % vertices.length], 0.5);
-      return (
-        index.touches(unplace(from, turn), tolerance) &&
-        index.touches(unplace(middle, turn), tolerance)
-      );
-    });
   }
 }
