@@ -9,6 +9,7 @@ import {
   text,
   wholeNumber,
 } from '../csv';
+import { checkDirectoryLimit } from './directoryLimit';
 import type { Importer } from './kinds';
 import { plan } from './plan';
 import { code, finder, workshopColumn } from './references';
@@ -42,23 +43,24 @@ const NEW_MACHINE = {
 
 export const importMachines: Importer = async bytes => {
   const table = readTable(bytes, columns);
-  const workshopOf = await finder(table, 'workshop', 'workshops');
-  const { save } = await plan(table, {
+  const findWorkshop = await finder(table, 'workshop', 'workshops');
+  const { entries, save } = await plan(table, {
     into: 'machines',
     key: 'code',
-    within: row => workshopOf(row).id,
+    within: row => findWorkshop(row).id,
     record: (row, stored) => {
       const before = stored ?? NEW_MACHINE;
       return {
         ...before,
         code: row.code,
         type: row.type,
-        workshopId: workshopOf(row).id,
+        workshopId: findWorkshop(row).id,
         control: table.has('control') ? row.control : before.control,
         fileExtension: row.fileExtension ?? before.fileExtension,
         fileNameLength: row.fileNameLength ?? before.fileNameLength,
       };
     },
   });
+  await checkDirectoryLimit(table, 'machines', entries);
   return save();
 };

@@ -2,6 +2,7 @@ import type { Company } from '@core/shop/records';
 import { commit, store } from '@functions/store';
 import { day, optional, readTable, text, yesOrNo } from '../csv';
 import { needCompany } from './company';
+import { checkDirectoryLimit } from './directoryLimit';
 import type { Importer } from './kinds';
 import { money } from './money';
 import { plan } from './plan';
@@ -37,6 +38,7 @@ export const importProjects: Importer = async bytes => {
       active: row.active ?? stored?.active ?? true,
     }),
   });
+  await checkDirectoryLimit(table, 'projects', entries);
   if (!table.has('rate')) return save();
 
   // Everyone reads a project, so its rate is a record of its own.
@@ -45,7 +47,9 @@ export const importProjects: Importer = async bytes => {
     'rates',
     rates.map(({ id }) => id),
   );
-  const newRates = rates.filter(({ perTonne }, at) => perTonne !== (stored[at]?.perTonne ?? null));
+  const newRates = rates.filter(
+    ({ perTonne }, index) => perTonne !== (stored[index]?.perTonne ?? null),
+  );
   await commit(async tx => {
     for (const { id, perTonne } of newRates) {
       if (perTonne === null) tx.remove('rates', id);

@@ -1,6 +1,7 @@
 import type { Station } from '@core/shop/records';
 import { store } from '@functions/store';
 import { oneOf, readTable, text } from '../csv';
+import { checkDirectoryLimit } from './directoryLimit';
 import type { Importer } from './kinds';
 import { plan } from './plan';
 import { code, finder, workshopColumn } from './references';
@@ -21,7 +22,7 @@ const hasHeldParts = async ({ id }: Station) =>
 
 export const importStations: Importer = async bytes => {
   const table = readTable(bytes, columns);
-  const workshopOf = await finder(table, 'workshop', 'workshops');
+  const findWorkshop = await finder(table, 'workshop', 'workshops');
   const { entries, save } = await plan(table, {
     into: 'stations',
     key: 'code',
@@ -29,22 +30,22 @@ export const importStations: Importer = async bytes => {
       code: row.code,
       name: row.name,
       kind: row.kind,
-      workshopId: workshopOf(row).id,
+      workshopId: findWorkshop(row).id,
     }),
   });
 
-  const afterwards = [
+  const mergedStations = [
     ...(await store.list({ from: 'stations' })),
     ...entries.map(({ record }) => record),
   ];
-  const cutting = [...new Map(afterwards.map(station => [station.id, station])).values()].filter(
-    station => station.kind === 'cutting',
-  );
-  const cuttingIn = ({ workshopId }: Station) =>
+  const cutting = [
+    ...new Map(mergedStations.map(station => [station.id, station])).values(),
+  ].filter(station => station.kind === 'cutting');
+  const getCuttingCodes = ({ workshopId }: Station) =>
     cutting.filter(station => station.workshopId === workshopId).map(station => station.code);
 
   for (const { row, record, stored } of entries) {
-    const codes = cuttingIn(record);
+    const codes = getCuttingCodes(record);
     if (codes.length === 0 || (codes.length > 1 && record.kind === 'cutting')) {
       const found = codes.join(' and ') || 'none';
       throw table.error(
@@ -54,7 +55,7 @@ export const importStations: Importer = async bytes => {
       );
     }
     if (!stored) continue;
-    if (cuttingIn(stored).length === 0) {
+    if (getCuttingCodes(stored).length === 0) {
       throw table.error(
         row,
         'workshop',
@@ -69,5 +70,6 @@ export const importStations: Importer = async bytes => {
       );
     }
   }
+  await checkDirectoryLimit(table, 'stations', entries);
   return save();
 };

@@ -1,4 +1,5 @@
 import { readTable, text } from '../csv';
+import { checkDirectoryLimit } from './directoryLimit';
 import type { Importer } from './kinds';
 import { plan } from './plan';
 import { code } from './references';
@@ -9,10 +10,12 @@ const columns = {
 };
 
 export const importWorkshops: Importer = async bytes => {
-  const { save } = await plan(readTable(bytes, columns), {
+  const table = readTable(bytes, columns);
+  const { entries, save } = await plan(table, {
     into: 'workshops',
     key: 'code',
     record: row => ({ code: row.code, name: row.name }),
   });
+  await checkDirectoryLimit(table, 'workshops', entries);
   return save();
 };

@@ -152,6 +152,25 @@ test('a column that the file leaves out keeps what is stored, and an empty cell 
   expect(await store.get('rates', id)).toBeNull();
 });
 
+describe('the limit on lists that phones load whole', () => {
+  const createFile = (header, cells) =>
+    [header, ...Array.from({ length: 501 }, (_, index) => `X${index},${cells}`)].join('\n');
+
+  test.each([
+    ['workshops', 'code,name', 'Shop'],
+    ['stations', 'code,name,kind,workshop', 'Bay,process,W1'],
+    ['machines', 'code,type,workshop', 'laser,W1'],
+    ['projects', 'code,name', 'Silo'],
+  ])('rejects more than 500 %s', async (kind, header, cells) => {
+    await expect(load(kind, createFile(header, cells))).rejects.toThrow('at most 500');
+  });
+
+  test('does not count inactive projects', async () => {
+    const file = createFile('code,name,active', 'Silo,no');
+    expect(await load('projects', file)).toMatchObject({ added: 501 });
+  });
+});
+
 test('a machine stays online through an import', async () => {
   const id = idFor('machines', workshopId, 'PL-1');
   await commit(async tx => tx.update('machines', id, { online: true, lastSeenAt: NOW }));
