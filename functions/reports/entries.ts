@@ -50,31 +50,41 @@ export async function readDays<Kind extends RollUpKind>(
   return entries.filter(entry => holds(range, entry.when));
 }
 
-/** The parts of a range that are less than a whole month: at most one at each end. */
-function raggedEnds({ from, to }: DayRange): DayRange[] {
-  const startsLate = !from.endsWith('-01');
-  const endsEarly = to !== monthAround(to).to;
-  if (monthOf(from) === monthOf(to)) return startsLate || endsEarly ? [{ from, to }] : [];
-  return [
-    ...(startsLate ? [{ ...monthAround(from), from }] : []),
-    ...(endsEarly ? [{ ...monthAround(to), to }] : []),
-  ];
+/** The months that a range covers only in part: at most one at each end. */
+const getPartialMonths = ({ from, to }: DayRange) => [
+  ...(from === monthAround(from).from ? [] : [monthOf(from)]),
+  ...(to === monthAround(to).to ? [] : [monthOf(to)]),
+];
+
+/**
+ * Returns the entries of each range: whole months, and single days only at its ends. Overlapping
+ * ranges, such as a range and its to-date range, share their reads.
+ */
+export async function readRanges<Kind extends RollUpKind>(
+  kind: Kind,
+  ranges: DayRange[],
+  filters: ReportFilters,
+) {
+  const years = ranges.flatMap(({ from, to }) => [from, to].map(yearPeriod)).sort();
+  const partialMonths = new Set(ranges.flatMap(getPartialMonths));
+  const [monthEntries, ...dayEntries] = await Promise.all([
+    readPeriods(kind, [years[0], years[years.length - 1]], filters),
+    ...[...partialMonths].map(month => readDays(kind, monthAround(month), filters)),
+  ]);
+  return ranges.map(range => {
+    const months = { from: monthOf(range.from), to: monthOf(range.to) };
+    const endMonths = getPartialMonths(range);
+    return [
+      ...monthEntries.filter(({ when }) => holds(months, when) && !endMonths.includes(when)),
+      ...dayEntries
+        .flat()
+        .filter(({ when }) => holds(range, when) && endMonths.includes(monthOf(when))),
+    ];
+  });
 }
 
-/** The range in the fewest entries: whole months, and single days only at its ends. */
-export async function readRange<Kind extends RollUpKind>(
+export const readRange = async <Kind extends RollUpKind>(
   kind: Kind,
   range: DayRange,
   filters: ReportFilters,
-) {
-  const ends = raggedEnds(range);
-  const [months, ...days] = await Promise.all([
-    readPeriods(kind, [range.from, range.to].map(yearPeriod), filters),
-    ...ends.map(end => readDays(kind, end, filters)),
-  ]);
-  const isWhole = (month: string) =>
-    monthOf(range.from) <= month &&
-    month <= monthOf(range.to) &&
-    !ends.some(end => monthOf(end.from) === month);
-  return [...months.filter(entry => isWhole(entry.when)), ...days.flat()];
-}
+) => (await readRanges(kind, [range], filters))[0];

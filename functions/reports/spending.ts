@@ -5,7 +5,7 @@ import type { Findings } from '@core/reports/results';
 import type { Project } from '@core/shop/records';
 import { store } from '../store';
 import type { Question } from './definition';
-import { readRange, total, type Entry } from './entries';
+import { readRanges, total, type Entry } from './entries';
 import { perProject, readProjects } from './projects';
 
 /** A project's costs, up to the range's last day, beside its budget. */
@@ -20,17 +20,17 @@ export interface Spending {
 
 /** The projects with a cost in the range, and the active ones with a budget or an earlier cost. */
 export async function readSpending({ range, filters }: Question): Promise<Spending[]> {
-  const [projects, allBudgets, costsOf, moneyInRangeOf] = await Promise.all([
+  const [projects, allBudgets, costEntries] = await Promise.all([
     readProjects(filters),
     store.list({ from: 'budgets' }),
-    readRange('costRollUps', toDate(range), filters).then(perProject),
-    readRange('moneyRollUps', range, filters).then(perProject),
+    readRanges('costRollUps', [range, toDate(range)], filters),
   ]);
+  const [getCostsInRange, getCostsToDate] = costEntries.map(perProject);
   return projects.flatMap(project => {
-    const spentInRange = total(moneyInRangeOf(project), 'cost');
+    const spentInRange = total(getCostsInRange(project), 'cost');
     if (spentInRange === 0 && !project.active) return [];
 
-    const costs = costsOf(project);
+    const costs = getCostsToDate(project);
     const budgets = allBudgets.filter(({ projectId }) => projectId === project.id);
     if (costs.length + budgets.length === 0) return [];
 

@@ -1,7 +1,7 @@
 import { figures } from '@core/reports/figures';
 import { monthOf, toDate } from '@core/reports/range';
 import { rowsBy, type Definition } from '../definition';
-import { readRange, total, type Entry } from '../entries';
+import { readRanges, total, type Entry } from '../entries';
 import { perProject, projectRow, readProjects } from '../projects';
 
 type Money = Entry<'moneyRollUps'>[];
@@ -28,10 +28,9 @@ function buildMonthRows(inRange: Money, untilEnd: Money) {
 }
 
 export const financial: Definition = async ({ range, filters }) => {
-  const [projects, inRange, untilEnd] = await Promise.all([
+  const [projects, [inRange, untilEnd]] = await Promise.all([
     readProjects(filters),
-    readRange('moneyRollUps', range, filters),
-    readRange('moneyRollUps', toDate(range), filters),
+    readRanges('moneyRollUps', [range, toDate(range)], filters),
   ]);
   const [inRangeOf, untilEndOf] = [inRange, untilEnd].map(perProject);
   const projectRows = projects.flatMap(project => {

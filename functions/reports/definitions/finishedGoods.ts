@@ -7,7 +7,7 @@ import type { ReportRow } from '@core/reports/results';
 import type { Station } from '@core/shop/records';
 import { store } from '../../store';
 import { byName, type Definition, type Question } from '../definition';
-import { readRange, total, type Entry } from '../entries';
+import { readRanges, total, type Entry } from '../entries';
 import { readPage } from '../page';
 import { perProject, projectRow, readProjects } from '../projects';
 
@@ -48,10 +48,9 @@ async function partsInStores(stores: Station[], projectId: string, { after }: Qu
 
 export const finishedGoods: Definition = async question => {
   const { range, filters } = question;
-  const [projects, inRange, untilEnd] = await Promise.all([
+  const [projects, [inRange, untilEnd]] = await Promise.all([
     readProjects(filters),
-    readRange('storeRollUps', range, filters),
-    readRange('storeRollUps', toDate(range), filters),
+    readRanges('storeRollUps', [range, toDate(range)], filters),
   ]);
   const summary = figuresOf(inRange, untilEnd);
 

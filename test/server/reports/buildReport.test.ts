@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+import { addDays } from '@core/reports/range';
 import { actAs } from '@dev/actAs';
 import { load } from '@dev/demo/load';
 import { putAll } from '@functions/store';
@@ -82,6 +84,41 @@ test('a category matches its budget whatever the width of its brackets', async (
   expect(rows.filter(row => row.tab === 'category')).toMatchObject([
     { figures: expect.arrayContaining([{ label: 'used', value: 40, unit: '%' }]) },
   ]);
+});
+
+test('any range counts each of its days once, across month and year ends', async () => {
+  const days = Array.from({ length: 130 }, (_, index) => addDays('2023-11-01', index));
+  const invoices = days.map(date => ({
+    project: shop.project.code,
+    reference: date,
+    date,
+    kind: 'invoice',
+    amount: 1,
+  }));
+  await load('money-entries', invoices, NOW);
+
+  const dayIndex = fc.nat(days.length - 1);
+  const property = fc.asyncProperty(dayIndex, dayIndex, async (...indexes) => {
+    const [first, last] = indexes.toSorted((a, b) => a - b);
+    const range = { from: days[first], to: days[last] };
+    const { summary } = await buildReport({ reportType: 'financial', range });
+    expect(
+      Object.fromEntries(summary.map(({ label, value }) => [label, value / 100])),
+    ).toMatchObject({
+      invoiced: last - first + 1,
+      receivable: last + 1,
+    });
+  });
+  // The examples are whole months, and ranges with only one partial month.
+  await fc.assert(property, {
+    seed: 7,
+    numRuns: 25,
+    examples: [
+      [30, 91],
+      [30, 100],
+      [10, 120],
+    ],
+  });
 });
 
 test.each([
