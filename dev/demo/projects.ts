@@ -11,7 +11,7 @@ const PROJECTS = [
     due: 24,
     rate: 12_600,
     budget: 46_000,
-    spent: 0.62,
+    spent: 0.6237,
   },
   {
     code: 'P-2604',
@@ -21,7 +21,7 @@ const PROJECTS = [
     due: 11,
     rate: 13_400,
     budget: 6_000,
-    spent: 0.95,
+    spent: 0.9481,
   },
   {
     code: 'P-2607',
@@ -31,7 +31,7 @@ const PROJECTS = [
     due: 52,
     rate: 9_800,
     budget: 120_000,
-    spent: 0.71,
+    spent: 0.7143,
   },
   {
     code: 'P-2609',
@@ -41,7 +41,7 @@ const PROJECTS = [
     due: 75,
     rate: 10_500,
     budget: 150_000,
-    spent: 0.48,
+    spent: 0.4769,
   },
   {
     code: 'P-2612',
@@ -51,7 +51,7 @@ const PROJECTS = [
     due: -3,
     rate: 38_000,
     budget: 14_000,
-    spent: 1.12,
+    spent: 1.1183,
   },
   {
     code: 'P-2615',
@@ -61,7 +61,7 @@ const PROJECTS = [
     due: 38,
     rate: null,
     budget: null,
-    spent: 0.5,
+    spent: 0.2914,
   },
 ];
 
@@ -79,27 +79,30 @@ const BOOKINGS = [
   [0, 0.1],
 ];
 
-function moneyEntries({ day }: DemoCalendar) {
+/** Each category's share of the costs. It differs from the budget's shares, as in a real shop. */
+const COST_SHARES = { Steel: 0.634, Labour: 0.207, Consumables: 0.126, Transport: 0.033 };
+
+function buildMoneyEntries({ day }: DemoCalendar) {
   const entries = PROJECTS.flatMap(({ code: project, budget, spent }) =>
-    BOOKINGS.flatMap(([fromToday, share]) => {
-      const entry = (kind: string, category: string, ofBudget: number) => {
-        const amount = ((budget ?? UNBUDGETED) * share * ofBudget).toFixed(2);
-        return { project, date: day(fromToday), kind, category, amount };
-      };
-      const costs = Object.entries(CATEGORIES).map(([category, part]) =>
-        entry('cost', category, spent * part),
-      );
-      const invoiced = Math.min(spent * 1.22, 1.08);
-      return budget
-        ? [
-            ...costs,
-            entry('invoice', '', invoiced),
-            entry('receipt', '', invoiced * (0.55 + share)),
-          ]
-        : costs;
+    BOOKINGS.flatMap(([dayOffset, share]) => {
+      const fields = { project, date: day(dayOffset), category: '' };
+      const bookedBudget = (budget ?? UNBUDGETED) * share;
+      const costs = Object.entries(COST_SHARES).map(([category, costShare]) => {
+        const amount = Number((bookedBudget * spent * costShare).toFixed(2));
+        return { ...fields, kind: 'cost', category, amount };
+      });
+      if (!budget) return costs;
+
+      const invoiced = Math.round(bookedBudget * Math.min(spent * 1.22, 1.08));
+      const received = 100 * Math.round((invoiced * (0.55 + share)) / 100);
+      return [
+        ...costs,
+        { ...fields, kind: 'invoice', amount: invoiced },
+        { ...fields, kind: 'receipt', amount: received },
+      ];
     }),
   );
-  return entries.map((entry, at) => ({ reference: `V-${7001 + at}`, ...entry }));
+  return entries.map((entry, index) => ({ reference: `V-${7001 + index}`, ...entry }));
 }
 
 export const loadProjects = ({ now, day }: DemoCalendar) =>
@@ -116,5 +119,5 @@ export async function loadMoney(calendar: DemoCalendar) {
     ),
   );
   await load('budgets', budgets, calendar.now);
-  await load('money-entries', moneyEntries(calendar), calendar.now);
+  await load('money-entries', buildMoneyEntries(calendar), calendar.now);
 }

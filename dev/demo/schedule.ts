@@ -59,7 +59,7 @@ const LINES: Line[] = [
   [408, 419, -3, 'LS-1', 'foreman', 'atWelding', 'slipRejected'],
   [409, 415, -2, 'PL-2', 'operator', 'welded', 'linkLost'],
   [410, 414, -1, 'FL-1', 'operator', 'atWelding', 'slipShort'],
-  [411, 412, 0, 'PL-2', 'foreman', 'stored'],
+  [411, 412, 0, 'PL-2', 'foreman', 'stored', 'pierceBlowOut'],
   [419, 419, 0, 'LS-1', 'operator', 'sentToWelding', 'slipWithdrawn'],
   [423, 423, 0, 'PL-1', 'operator', 'cut', 'dross'],
 
