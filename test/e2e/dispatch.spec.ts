@@ -8,11 +8,12 @@ import { demoNests } from '@dev/nests';
 import { openConfirmedJob, readMachineFile, sendToMachine } from './dispatchSteps';
 import { aNest, expect, test } from './fixtures';
 
+/** The import infers the machine type from a comment in the program. */
 function loadPlasmaProgram() {
   const { CORPUS_DIR } = process.env;
   return CORPUS_DIR
     ? readFileSync(join(CORPUS_DIR, 'gcode/sheetcam-linuxcnc-plasmatest.ngc'))
-    : demoNests()[0].program.bytes;
+    : Buffer.concat([Buffer.from('(Process: Plasma)\r\n'), demoNests()[0].program.bytes]);
 }
 
 const runOfficeCommand = args =>

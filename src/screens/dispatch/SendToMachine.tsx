@@ -60,6 +60,10 @@ export function SendToMachine({ view, machines, listed }: Props) {
       subtitle={dotted(job.jobNo, t(`common.machineTypes.${job.machineType}`))}
       footer={
         <>
+          {/* In the footer, so that the machine cards do not shift when the notice disappears. */}
+          {(hasSendButton || blockReason === 'plateRefused') && (
+            <HoldNotice hold={blockReason} jobId={job.id} />
+          )}
           <ErrorNotice error={error} />
           <Actions
             jobId={job.id}
@@ -73,9 +77,6 @@ export function SendToMachine({ view, machines, listed }: Props) {
         </>
       }
     >
-      {(hasSendButton || blockReason === 'plateRefused') && (
-        <HoldNotice hold={blockReason} jobId={job.id} />
-      )}
       {dispatch ? (
         <>
           {machine && <MachineCard job={job} machine={machine} now={now} />}

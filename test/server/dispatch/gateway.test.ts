@@ -87,6 +87,19 @@ test('a lost folder fails the dispatch and takes the machine offline until it is
   expect(await plasmaIsOnline()).toBe(true);
 });
 
+test('a program that is missing on the server fails the dispatch', async () => {
+  const job = await aReadyJob(shop, { programKey: 'f'.repeat(64) });
+  const input = { id: randomUUID(), jobId: job.id, machineId: shop.machines.plasma.id };
+  await actAs(shop.users.operator).call('dispatchJob', input);
+
+  aGateway();
+
+  await eventually(async () => {
+    expect((await store.need('dispatches', input.id)).failure).toBe('programUnavailable');
+  });
+  expect(fs.readdirSync(join(root, 'PL-1'))).toEqual([]);
+});
+
 test('recovers what it held when it died, and leaves what another gateway holds', async () => {
   const [theirs, ours] = [await send(), await send()];
   const claimFor = ({ id }, instanceId) =>
