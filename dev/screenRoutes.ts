@@ -63,7 +63,7 @@ export const SCREEN_ROUTES = [
   defineRoute('Part Receipt', [PART_RECEIPT], /^TS-\d/),
   defineRoute('Slips signed', [PART_RECEIPT, tapTab(/^Signed/)], /^Received$/),
   defineRoute('Receipt form', [PART_RECEIPT, tapButton(/^TS-\d/)], /^Accept all$/),
-  defineRoute('Part Query', [PART_QUERY], / m² · /),
+  defineRoute('Part Query', [PART_QUERY], /m²/),
   defineRoute('Part', PART, /^Cut in N-/),
   defineRoute('Part drawing', [...PART, tapButton(/Open the drawing/)], /^Measure$/),
   defineRoute('Process Report', [PROCESS_REPORT], /^AP-526$/),

@@ -43,7 +43,7 @@ export function Button({ label, onPress, variant = 'primary', icon: Icon, ...sta
       {busy ? (
         <ActivityIndicator color={ink} aria-hidden />
       ) : (
-        Icon && <Icon size={20} color={ink} />
+        Icon && <Icon size={20} color={ink} style={styles.icon} />
       )}
       <Text variant={compact ? 'label' : 'heading'} color={ink} centred>
         {label}
@@ -64,5 +64,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   compact: { minHeight: size.touch, paddingHorizontal: space.md },
+  icon: { flexShrink: 0 },
   fill: { flexGrow: 1, flexShrink: 1 },
 });

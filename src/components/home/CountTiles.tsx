@@ -7,7 +7,7 @@ import { useCount, useStations, useUser, useWorkshop } from '@/hooks';
 import { approvalsQuery } from '@/services/approvals';
 import { heldStockQuery, incomingSlipsQuery } from '@/services/flowSources';
 import { jobsQuery, OPEN_JOBS } from '@/services/jobSources';
-import { IconBadge, Inline, Text, Touchable } from '../common';
+import { IconBadge, Text, Touchable } from '../common';
 import { COUNT_TILES, tilesFor } from './tiles';
 
 type Name = (typeof COUNT_TILES)[number]['name'];
@@ -37,7 +37,7 @@ export function CountTiles() {
     <View style={styles.tiles}>
       {tiles.map(({ name, route, icon, tone }) => (
         <Touchable key={name} onPress={() => navigation.navigate(route)} style={styles.tile}>
-          <Inline spread gap="xs">
+          <View style={styles.countRow}>
             <Text variant="label" color={tones[tone].ink}>
               <Text variant="title" color={tones[tone].ink}>
                 {counts[name] ?? '–'}
@@ -45,7 +45,7 @@ export function CountTiles() {
               {t(`home.counts.${name}`, { count: counts[name] ?? 0 })}
             </Text>
             <IconBadge icon={icon} tone={tone} />
-          </Inline>
+          </View>
           <Text variant="strong">{t(`common.screens.${name}`)}</Text>
         </Touchable>
       ))}
@@ -54,12 +54,17 @@ export function CountTiles() {
 }
 
 const styles = StyleSheet.create({
+  countRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginRight: -space.xs,
+  },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
   tile: {
     flexGrow: 1,
     flexBasis: '40%',
     padding: space.md,
-    paddingLeft: space.lg,
     borderRadius: radius.card,
     backgroundColor: colors.card,
   },

@@ -27,4 +27,4 @@ export function IconTiles() {
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', marginHorizontal: -space.md } });
+const styles = StyleSheet.create({ row: { flexDirection: 'row', marginHorizontal: -space.sm } });
