@@ -41,7 +41,7 @@ export function TransferForm({ view, queuedId, reopen }: Props) {
   const save = useSaveTransfer(job, draft);
   const leave = useLeaveGuard(form.formState.isDirty);
 
-  async function submit(values: PlateValues) {
+  async function submitEntry(values: PlateValues) {
     if (corrects && changesNothing(values, corrects)) {
       return form.setError('root', { message: t('transfer.correction.unchanged') });
     }
@@ -58,8 +58,8 @@ export function TransferForm({ view, queuedId, reopen }: Props) {
       })
       .catch(() => 'failed' as const);
 
-    if (outcome === 'saved')
-      toast(t(isOffline() ? 'common.savedOffline' : 'common.savedAndSending'));
+    // Online, the job screen shows the result, and a toast would cover the send screen's footer.
+    if (outcome === 'saved' && isOffline()) toast(t('common.savedOffline'));
     if (outcome === 'saved' || outcome === 'keepTheirs') leave();
     if (outcome === 'correctTheirs') leave(() => reopen(id));
     if (outcome === 'measureAgain') requestAnimationFrame(() => form.setFocus('actualThickness'));
@@ -73,7 +73,7 @@ export function TransferForm({ view, queuedId, reopen }: Props) {
         label={t(supersedes ? 'transfer.correction.save' : 'transfer.confirm')}
         icon={Check}
         busy={form.formState.isSubmitting}
-        onPress={form.handleSubmit(submit)}
+        onPress={form.handleSubmit(submitEntry)}
       />
     </>
   );
