@@ -9,7 +9,7 @@ import type { MachineLine } from './machineLine';
 // A check is free, and a report costs a Firestore write for each machine. Together they leave 30 s
 // of a machine's 90 s online for a report that must be made again.
 const CHECK_EVERY_MS = 15_000;
-const REPORT_EVERY_MS = 45_000;
+export const REPORT_EVERY_MS = 45_000;
 const FIRST_RETRY_MS = 2_000;
 
 interface HeartbeatOptions {
