@@ -81,7 +81,7 @@ function showNest(nest: Nest, { jobNo, stock, slack, list }: Basis): Shown {
   };
 }
 
-function show(request: JobRequest, basis: Basis): Shown {
+function readContent(request: JobRequest, basis: Basis): Shown {
   const { drawing, units } = request;
   const { stock: plate, slack, list, program } = basis;
   if (!drawing) {
@@ -101,7 +101,12 @@ function show(request: JobRequest, basis: Basis): Shown {
   if (program?.pieces.length) readInput(request.program, () => checkFit(program, plate, slack));
   const lines = list.map(buildListedLine);
   checkLimits(lines);
-  return { drawing: drawing.bytes, picture, thumbnail: null, lines, warnings: [] };
+  const listedCount = lines.reduce((sum, line) => sum + line.qty, 0);
+  const warnings =
+    program && program.pieces.length !== listedCount
+      ? [`The part list has ${listedCount} pieces, but the program cuts ${program.pieces.length}.`]
+      : [];
+  return { drawing: drawing.bytes, picture, thumbnail: null, lines, warnings };
 }
 
 /** Warns where the program's comments name a process other than `machineType`. */
@@ -121,7 +126,7 @@ export function planNest(request: JobRequest): NestPlan {
   const kerf = request.kerf ?? USUAL_KERF[machineType ?? 'plasma'];
   const partList = request.partList && readInput(request.partList, readPartList);
 
-  const content = show(request, {
+  const content = readContent(request, {
     jobNo,
     stock,
     slack: kerf + FIT_ALLOWANCE,

@@ -165,6 +165,12 @@ describe('a program with a drawing', () => {
     ]);
   });
 
+  test("warns when a picture's part list and program differ in count", async () => {
+    const partList = createPartList('Part No,Qty,Perimeter,Area\nB-1,3,600,20000');
+    const { warnings } = await runImport({ drawing: PIXEL_PNG, partList });
+    expect(warnings).toEqual(['The part list has 3 pieces, but the program cuts 2.']);
+  });
+
   test("takes a picture's parts from the part list", async () => {
     const partList = createPartList('Part No,Qty,Perimeter,Area (m2)\nB-1,3,600,0.02');
     const { jobs, parts } = await runImport({
