@@ -3,13 +3,13 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import type { PartName } from '@core/flow/records';
 import { heldAt, nameOf, whyNotIssue } from '@core/flow/stock';
 import { newId } from '@/lib';
-import { heldStockQuery } from '@/services/flowSources';
+import { heldStockQuery, sentSlipsQuery } from '@/services/flowSources';
 import { jobLinesSource } from '@/services/jobSources';
 import { recordsSource } from '@/services/records';
 import { useCall } from './useCall';
 import { useLeaveGuard } from './useLeaveGuard';
 import { usePaged, type Paged } from './usePaged';
-import { useRecord, useSource, type Loadable } from './useSource';
+import { useSource, type Loadable } from './useSource';
 
 /** A part that the station holds, and how many of its pieces are to go. Its id is the part's. */
 export interface IssueLine extends PartName {
@@ -45,44 +45,47 @@ function useOffer(stationId: string, search: string, jobId: string | undefined):
   return { data: totals.data && offered, error, refetch };
 }
 
-/** The slip that is being made out at a station. Once it is issued, it opens in place of the form. */
+/** Form state for a new slip. Once the slip exists, its screen replaces the form. */
 export function useIssue(fromStationId: string, search: string, jobId: string | undefined) {
   const navigation = useNavigation();
-  const offer = useOffer(fromStationId, search, jobId);
+  const stock = useOffer(fromStationId, search, jobId);
   const [id] = useState(newId);
-  const [edited, setEdited] = useState<Record<string, IssueLine>>({});
+  const [editedLines, setEditedLines] = useState<Record<string, IssueLine>>({});
   const [toStationId, setToStationId] = useState<string | null>(null);
   const call = useCall('issueParts');
-  const leave = useLeaveGuard(Object.values(edited).some(line => line.qty > 0));
+  const leaveScreen = useLeaveGuard(Object.values(editedLines).some(line => line.qty > 0));
 
-  // A chosen part stays in sight when a search hides it, or when a colleague issues its last piece.
-  const listed =
-    offer.data?.map(line => ({ ...line, qty: edited[line.id]?.qty ?? line.qty })) ?? [];
-  const unlisted = Object.values(edited).filter(
-    line => line.qty > 0 && !listed.some(other => other.id === line.id),
+  // A selected line stays visible when `search` excludes it, or when its balance drops to zero.
+  const listedLines =
+    stock.data?.map(line => ({ ...line, qty: editedLines[line.id]?.qty ?? line.qty })) ?? [];
+  const unlistedLines = Object.values(editedLines).filter(
+    line => line.qty > 0 && !listedLines.some(other => other.id === line.id),
   );
-  const lines = [...listed, ...unlisted];
-  const chosen = lines.filter(line => line.qty > 0);
+  const lines = [...listedLines, ...unlistedLines];
+  const selectedLines = lines.filter(line => line.qty > 0);
 
-  // The slip itself tells that the call was taken, even when its reply is lost.
-  const slip = useRecord('transferSlips', call.isIdle ? null : id);
-  const issued = call.isSuccess || Boolean(slip.data);
+  // The station's slip list confirms the commit even if the response is lost. A listener on the
+  // slip itself would start before the commit, and cache "not found" for the slip's screen.
+  const sentSlips = usePaged(sentSlipsQuery(fromStationId)).data ?? [];
+  const isIssued = call.isSuccess || sentSlips.some(slip => slip.id === id);
   const openSlip = useEffectEvent(() =>
-    leave(() => navigation.dispatch(StackActions.replace('Slip', { slipId: id }))),
+    leaveScreen(() => navigation.dispatch(StackActions.replace('Slip', { slipId: id }))),
   );
   useEffect(() => {
-    if (issued) openSlip();
-  }, [issued]);
+    if (isIssued) openSlip();
+  }, [isIssued]);
 
   return {
-    lines: { ...offer, data: offer.data && lines },
-    setQty: (line: IssueLine, qty: number) => setEdited({ ...edited, [line.id]: { ...line, qty } }),
-    pieces: chosen.reduce((sum, line) => sum + line.qty, 0),
-    obstacle: chosen.map(line => whyNotIssue(line.partNo, line.held, line.qty)).find(Boolean),
+    lines: { ...stock, data: stock.data && lines },
+    setQty: (line: IssueLine, qty: number) =>
+      setEditedLines({ ...editedLines, [line.id]: { ...line, qty } }),
+    pieceCount: selectedLines.reduce((sum, line) => sum + line.qty, 0),
+    refusal: selectedLines.map(line => whyNotIssue(line.partNo, line.held, line.qty)).find(Boolean),
     toStationId,
     setToStationId,
-    submit: (to: string) => call.mutate({ id, fromStationId, toStationId: to, lines: chosen }),
-    submitting: call.isPending,
+    submitSlip: (destinationId: string) =>
+      call.mutate({ id, fromStationId, toStationId: destinationId, lines: selectedLines }),
+    isSubmitting: call.isPending,
     error: call.error,
   };
 }

@@ -9,10 +9,7 @@ export function SlipScreen({ route }: ScreenProps<'Slip'>) {
   const { t } = useTranslation();
   const user = useUser();
   const slip = useRecord('transferSlips', route.params.slipId);
-  if (!slip.data) {
-    // Slips are never deleted: null means that the listener has not yet delivered a new slip.
-    return <WaitingScreen title={t('flow.slip.title')} from={{ ...slip, data: undefined }} />;
-  }
+  if (!slip.data) return <WaitingScreen title={t('flow.slip.title')} from={slip} />;
   return whyNotSign(slip.data, user) ? (
     <SlipView slip={slip.data} />
   ) : (

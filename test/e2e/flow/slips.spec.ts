@@ -86,3 +86,25 @@ test('withdrawing a slip returns its pieces to the sender’s stock', async ({ p
   await phone.tab('To issue');
   await expect(phone.text(/^10 here$/)).toBeVisible();
 });
+
+test('a new slip opens even if the response to its issue is lost', async ({
+  page,
+  phone,
+  shop,
+}) => {
+  const { flow } = await createJob(shop);
+  await flow.cut([10]);
+  await page.route('**/issueParts', async route => {
+    await route.fetch();
+    await route.abort();
+  });
+  await phone.signIn(shop.users.operator);
+
+  await phone.tap(/Part Issue/);
+  await page.getByRole('checkbox', { name: 'All 10' }).click();
+  await phone.tap('Issue 10 pieces');
+  await tapCard(phone, shop.stations.welding.name);
+
+  await expect(page.getByRole('img', { name: /^QR code of/ })).toBeVisible();
+  await page.unrouteAll({ behavior: 'wait' });
+});

@@ -64,7 +64,7 @@ export function IssueDesk({ station, jobId, stationSwitch }: Props) {
       title={t('common.screens.partIssue')}
       subtitle={station.name}
       action={stationSwitch}
-      footer={tab === 'stock' && hasStock && <Submit issue={issue} station={station} />}
+      footer={tab === 'stock' && hasStock && <IssueButton issue={issue} station={station} />}
     >
       {tab === 'slips' ? (
         <SentSlips station={station} header={tabs} />
@@ -108,33 +108,33 @@ function SentSlips({ station, header }: { station: Station; header: ReactNode })
   );
 }
 
-function Submit({ issue, station }: { issue: Issue; station: Station }) {
+function IssueButton({ issue, station }: { issue: Issue; station: Station }) {
   const { t } = useTranslation();
   const { choose, toast } = useSheets();
-  const offline = useOffline();
+  const isOffline = useOffline();
   const choices = useDestinations(station);
-  const { pieces: count, obstacle } = issue;
+  const { pieceCount: count, refusal } = issue;
 
-  async function submit() {
+  async function issueParts() {
     if (count === 0) return toast(t('flow.issue.chooseParts'));
-    if (obstacle) return toast(errorText(obstacle));
-    // The field has scrolled away by now, so a missing destination is asked for here.
-    const to =
+    if (refusal) return toast(errorText(refusal));
+    // The destination field may be scrolled out of view, so a missing value is requested here.
+    const toStationId =
       issue.toStationId ?? (await choose({ title: t('flow.issue.whereTo', { count }), choices }));
-    if (!to) return;
-    issue.setToStationId(to);
-    issue.submit(to);
+    if (!toStationId) return;
+    issue.setToStationId(toStationId);
+    issue.submitSlip(toStationId);
   }
 
   return (
     <>
-      {offline ? <NeedsNetwork /> : <ErrorNotice error={issue.error} />}
+      {isOffline ? <NeedsNetwork /> : <ErrorNotice error={issue.error} />}
       <Button
         label={count > 0 ? t('flow.issue.submitPieces', { count }) : t('flow.issue.submit')}
         icon={Truck}
-        disabled={offline}
-        busy={issue.submitting}
-        onPress={submit}
+        disabled={isOffline}
+        busy={issue.isSubmitting}
+        onPress={issueParts}
       />
     </>
   );
