@@ -1,13 +1,14 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { fromByteArray } from 'base64-js';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { Unanswered, within } from '@api/unanswered';
+import { within } from '@api/unanswered';
 import { decodeDrawing } from '@core/drawing/codec';
 import type { Drawing } from '@core/drawing/types';
 import type { NestingJob, Part } from '@core/jobs/records';
 import type { MediaKey } from '@core/media/calls';
+import { queryClient } from '@/lib';
 import { drawings, jobDrawingKey } from '@/services/drawings';
-import { isOffline, useOffline } from '@/stores';
+import { isOffline, useConnection } from '@/stores';
 import type { Loadable } from './useSource';
 
 export interface Picture {
@@ -55,21 +56,26 @@ async function loadArtwork(key: MediaKey, picture: NestingJob['picture']): Promi
 }
 
 function useArtwork(key: MediaKey | null, picture: NestingJob['picture']): ArtworkLoad {
+  const queryKey = ['artwork', key?.content];
   const query = useQuery({
-    queryKey: ['artwork', key?.content],
+    queryKey,
     queryFn: key ? () => loadArtwork(key, picture) : skipToken,
     staleTime: Infinity,
     // Each mount reads the file cache again, which updates its LRU order.
     gcTime: 0,
     structuralSharing: false,
   });
-  const offline = useOffline();
-  const retryDownload = useEffectEvent(() => {
-    if (query.error instanceof Unanswered) void query.refetch();
+  // A reset also replaces a request that is still hanging on the lost connection.
+  const restartDownload = useEffectEvent(() => {
+    if (!query.data) void queryClient.resetQueries({ queryKey });
   });
-  useEffect(() => {
-    if (!offline) retryDownload();
-  }, [offline]);
+  useEffect(
+    () =>
+      useConnection.subscribe(({ status }, previous) => {
+        if (status === 'online' && previous.status === 'offline') restartDownload();
+      }),
+    [],
+  );
 
   const [undecodable, setUndecodable] = useState<Artwork>();
   const failed = query.data !== undefined && query.data === undecodable;

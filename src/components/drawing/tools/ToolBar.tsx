@@ -35,12 +35,12 @@ function Tool({ icon: Icon, label, open, onPress }: ToolProps) {
   );
 }
 
-/** Offers the tools that this drawing has a use for. */
+/** The tools that apply to `artwork`. Only a nest has layers, and a picture has no scale. */
 export function ToolBar({ artwork, viewer }: { artwork: Artwork; viewer: Viewer }) {
   const { t } = useTranslation();
-  const { picture, cuts } = artwork;
+  const { picture, plate, cuts } = artwork;
 
-  function toolFor(icon: LucideIcon, focus: Exclude<Focus, Selection | null>) {
+  function renderTool(icon: LucideIcon, focus: Exclude<Focus, Selection | null>) {
     const open = viewer.focus?.tool === focus.tool;
     return (
       <Tool
@@ -60,9 +60,9 @@ export function ToolBar({ artwork, viewer }: { artwork: Artwork; viewer: Viewer 
         label={t('drawing.tools.turn')}
         onPress={viewer.turnDrawing}
       />
-      {!picture && toolFor(Layers, { tool: 'layers' })}
-      {cuts.length > 0 && toolFor(Route, { tool: 'cutPath', step: cuts.length })}
-      {!picture && toolFor(Ruler, { tool: 'measure', ends: [] })}
+      {plate && renderTool(Layers, { tool: 'layers' })}
+      {cuts.length > 0 && renderTool(Route, { tool: 'cutPath', step: cuts.length })}
+      {!picture && renderTool(Ruler, { tool: 'measure', ends: [] })}
     </Bar>
   );
 }
