@@ -4,7 +4,7 @@ import { store } from '@functions/store';
 import { day, optional, readTable, text } from '../csv';
 import { needCompany } from './company';
 import type { Importer } from './kinds';
-import { plan } from './plan';
+import { planImport } from './plan';
 import { checkLeadingZeros, employeeNoColumn } from './references';
 
 const columns = {
@@ -21,7 +21,7 @@ export const importEmployees: Importer = async (bytes, clock) => {
   const today = shopDay(clock(), await needCompany());
   checkLeadingZeros(table, await store.list({ from: 'employees' }));
 
-  const { save } = await plan(table, {
+  const { save } = await planImport(table, {
     into: 'employees',
     key: 'employeeNo',
     record: (row, stored) => {

@@ -11,7 +11,7 @@ import {
 } from '../csv';
 import { checkDirectoryLimit } from './directoryLimit';
 import type { Importer } from './kinds';
-import { plan } from './plan';
+import { planImport } from './plan';
 import { code, finder, workshopColumn } from './references';
 
 function extensionOf(typed: string) {
@@ -44,7 +44,7 @@ const NEW_MACHINE = {
 export const importMachines: Importer = async bytes => {
   const table = readTable(bytes, columns);
   const findWorkshop = await finder(table, 'workshop', 'workshops');
-  const { entries, save } = await plan(table, {
+  const { entries, save } = await planImport(table, {
     into: 'machines',
     key: 'code',
     within: row => findWorkshop(row).id,

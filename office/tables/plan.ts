@@ -37,19 +37,30 @@ function uniqueIds<C extends Columns>(
   return [...lines.keys()];
 }
 
-/** Works out each row's record and holds it against the stored one. Only `save` writes. */
-export async function plan<C extends Columns, Into extends Collection>(
+/** Firestore limits a request to 10 MiB, which the ids of a large file would exceed. */
+const IDS_PER_READ = 1000;
+
+async function readInBatches<From extends Collection>(from: From, ids: string[]) {
+  const records: (Collections[From] | null)[] = [];
+  for (let start = 0; start < ids.length; start += IDS_PER_READ) {
+    records.push(...(await store.getAll(from, ids.slice(start, start + IDS_PER_READ))));
+  }
+  return records;
+}
+
+/** Builds each row's record and compares it with the stored one. Only `save` writes. */
+export async function planImport<C extends Columns, Into extends Collection>(
   table: Table<C>,
   mapping: Mapping<C, Into>,
 ) {
   const ids = uniqueIds(table, mapping);
-  const allStored = await store.getAll(mapping.into, ids);
-  const entries = table.rows.map((row, at) => {
-    const stored = allStored[at];
+  const allStored = await readInBatches(mapping.into, ids);
+  const entries = table.rows.map((row, index) => {
+    const stored = allStored[index];
     return {
       row,
       stored,
-      record: { ...mapping.record(row, stored), id: ids[at] } as Collections[Into],
+      record: { ...mapping.record(row, stored), id: ids[index] } as Collections[Into],
     };
   });
 

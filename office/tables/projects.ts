@@ -5,7 +5,7 @@ import { needCompany } from './company';
 import { checkDirectoryLimit } from './directoryLimit';
 import type { Importer } from './kinds';
 import { money } from './money';
-import { plan } from './plan';
+import { planImport } from './plan';
 import { code, projectColumn } from './references';
 
 const columns = (company: Company) => ({
@@ -24,7 +24,7 @@ const columns = (company: Company) => ({
 
 export const importProjects: Importer = async bytes => {
   const table = readTable(bytes, columns(await needCompany()));
-  const { entries, save } = await plan(table, {
+  const { entries, save } = await planImport(table, {
     into: 'projects',
     key: 'code',
     record: (row, stored) => ({

@@ -5,7 +5,7 @@ import { day, decimal, oneOf, optional, readTable, text, wholeNumber } from '../
 import { needCompany } from './company';
 import type { Importer } from './kinds';
 import { money } from './money';
-import { plan } from './plan';
+import { planImport } from './plan';
 import { finder, projectColumn } from './references';
 
 const categoryColumn = text(['category', 'cost category', '类别', '费用类别', '科目'], 40);
@@ -24,7 +24,7 @@ export const importRequiredParts: Importer = async bytes => {
     }),
   });
   const projectOf = await finder(table, 'project', 'projects');
-  const { save } = await plan(table, {
+  const { save } = await planImport(table, {
     into: 'requiredParts',
     key: 'partNo',
     within: row => projectOf(row).id,
@@ -45,7 +45,7 @@ export const importBudgets: Importer = async bytes => {
     amount: money(['amount', 'budget', '金额', '预算', '预算金额'], await needCompany()),
   });
   const projectOf = await finder(table, 'project', 'projects');
-  const { save } = await plan(table, {
+  const { save } = await planImport(table, {
     into: 'budgets',
     key: 'category',
     within: row => projectOf(row).id,
@@ -68,7 +68,7 @@ export const importMoneyEntries: Importer = async bytes => {
     amount: money(['amount', '金额'], await needCompany(), { min: -1e12 }),
   });
   const projectOf = await finder(table, 'project', 'projects');
-  const { save } = await plan(table, {
+  const { save } = await planImport(table, {
     into: 'moneyEntries',
     key: 'reference',
     // A receipt often quotes its invoice's number.

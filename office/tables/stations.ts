@@ -3,7 +3,7 @@ import { store } from '@functions/store';
 import { oneOf, readTable, text } from '../csv';
 import { checkDirectoryLimit } from './directoryLimit';
 import type { Importer } from './kinds';
-import { plan } from './plan';
+import { planImport } from './plan';
 import { code, finder, workshopColumn } from './references';
 
 const columns = {
@@ -23,7 +23,7 @@ const hasHeldParts = async ({ id }: Station) =>
 export const importStations: Importer = async bytes => {
   const table = readTable(bytes, columns);
   const findWorkshop = await finder(table, 'workshop', 'workshops');
-  const { entries, save } = await plan(table, {
+  const { entries, save } = await planImport(table, {
     into: 'stations',
     key: 'code',
     record: row => ({

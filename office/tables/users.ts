@@ -7,7 +7,7 @@ import { converted, InputError, optional, quoted, readTable, someOf, text, yesOr
 import type { Row, Table } from '../csv';
 import { passwordLinks, saveAccounts } from './accounts';
 import type { Importer } from './kinds';
-import { plan } from './plan';
+import { planImport } from './plan';
 import { checkLeadingZeros, code, employeeNoColumn, finder, workshopColumn } from './references';
 
 function addressOf(typed: string) {
@@ -52,7 +52,7 @@ export const importUsers: Importer = async bytes => {
   ]);
   checkLeadingZeros(table, employees);
 
-  const { entries, save } = await plan(table, {
+  const { entries, save } = await planImport(table, {
     into: 'users',
     // A user has their employee record's id, by which the Employees screen finds their contact.
     idOf: 'employees',

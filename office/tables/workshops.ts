@@ -1,7 +1,7 @@
 import { readTable, text } from '../csv';
 import { checkDirectoryLimit } from './directoryLimit';
 import type { Importer } from './kinds';
-import { plan } from './plan';
+import { planImport } from './plan';
 import { code } from './references';
 
 const columns = {
@@ -11,7 +11,7 @@ const columns = {
 
 export const importWorkshops: Importer = async bytes => {
   const table = readTable(bytes, columns);
-  const { entries, save } = await plan(table, {
+  const { entries, save } = await planImport(table, {
     into: 'workshops',
     key: 'code',
     record: row => ({ code: row.code, name: row.name }),
