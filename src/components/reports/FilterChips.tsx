@@ -14,23 +14,32 @@ interface OneOrAll {
 interface MenuProps extends OneOrAll {
   title: string;
   all: string;
+  /** Undefined while loading. The chip is disabled then, because an open menu does not update. */
   choices?: { value: string; label: string }[];
 }
 
-function MenuChip({ title, all, choices = [], value, onChange }: MenuProps) {
+function MenuChip({ title, all, choices, value, onChange }: MenuProps) {
   const { choose } = useSheets();
 
-  async function open() {
-    const picked = await choose({
+  async function openMenu() {
+    const selectedId = await choose({
       title,
-      choices: [{ value: null, label: all }, ...choices],
+      choices: [{ value: null, label: all }, ...(choices ?? [])],
       selected: value,
     });
-    if (picked !== undefined) onChange(picked);
+    if (selectedId !== undefined) onChange(selectedId);
   }
 
-  const label = choices.find(choice => choice.value === value)?.label ?? (value ? title : all);
-  return <Chip kind="menu" label={label} selected={value !== null} onPress={open} />;
+  const label = choices?.find(choice => choice.value === value)?.label ?? (value ? title : all);
+  return (
+    <Chip
+      kind="menu"
+      label={label}
+      selected={value !== null}
+      disabled={!choices}
+      onPress={openMenu}
+    />
+  );
 }
 
 export function ProjectChip(props: OneOrAll) {
