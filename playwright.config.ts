@@ -10,6 +10,10 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
+  projects: [
+    { name: 'app', teardown: 'indexes' },
+    { name: 'indexes', testMatch: 'indexes.teardown.ts' },
+  ],
   use: {
     baseURL: `http://${HOST}:${APP_PORT}`,
     viewport: { width: 390, height: 844 },

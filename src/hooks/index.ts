@@ -6,6 +6,6 @@ export { useCount, usePaged, type Paged } from './usePaged';
 export { useSearch } from './useSearch';
 export * from './useShop';
 export { useQueue, useQueued, useQueueItems, useUnsyncedCount, useUser } from './useSignedIn';
-export { useKeptFresh, useList, useRecord, useSource, type Loadable } from './useSource';
+export { useKeptFresh, useRecord, useSource, type Loadable } from './useSource';
 export { useJobs, useOpensOffline } from './useJobs';
 export { useSaveWork } from './useSaveWork';

@@ -3,11 +3,9 @@ import { useState } from 'react';
 import type { Collection, Collections } from '@core/collections';
 import type { Query } from '@core/query';
 import { MINUTE } from '@core/shop/time';
-import { count, listSource } from '@/services/records';
+import { count, listSource, PAGE_SIZE } from '@/services/records';
 import { useOffline } from '@/stores';
 import { useSource, type Loadable } from './useSource';
-
-export const PAGE_SIZE = 20;
 
 export interface Paged<Item> extends Loadable<Item[]> {
   hasMore: boolean;

@@ -2,8 +2,7 @@ import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import type { Collection } from '@core/collections';
 import { queryClient } from '@/lib';
-import { listSource, read, recordSource, watch } from '@/services/records';
-import type { BoundedQuery, Source } from '@/services/records';
+import { read, recordSource, watch, type Source } from '@/services/records';
 
 /** What a screen knows of something that it asked for. With neither data nor error, it is loading. */
 export interface Loadable<Value> {
@@ -62,6 +61,3 @@ export function useSource<Value>(source: Source<Value> | null, { keepPrevious = 
 
 export const useRecord = <C extends Collection>(from: C, id: string | null | undefined) =>
   useSource(id ? recordSource(from, id) : null);
-
-export const useList = <C extends Collection>(query: BoundedQuery<C> | null) =>
-  useSource(query && listSource(query));

@@ -3,8 +3,7 @@ import type { Condition, Query } from '@core/query';
 import { plain, searchToken } from '@core/search';
 import { hasRole } from '@core/shop/access';
 import type { User } from '@core/shop/records';
-import { PAGE_SIZE } from '@/hooks/usePaged';
-import { listSource, type Source } from './records';
+import { listSource, PAGE_SIZE, type Source } from './records';
 import { activeProjectsSource, companySource, stationsSource } from './shopSources';
 
 /** More part numbers than one person works through while offline. The latest to move are kept. */

@@ -32,7 +32,7 @@ export function Header({ title, subtitle, action, tab }: HeaderProps) {
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" quiet centred numberOfLines={1}>
+          <Text variant="caption" quiet centred numberOfLines={2}>
             {subtitle}
           </Text>
         ) : null}

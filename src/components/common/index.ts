@@ -15,7 +15,7 @@ export { Row, Rows } from './Row';
 export { Screen, WaitingScreen } from './Screen';
 export { SearchField } from './SearchField';
 export { SelectField } from './SelectField';
-export { Empty, Loaded, Loading, RetryCard } from './States';
+export { Empty, Loaded, Loading } from './States';
 export { Stepper } from './Stepper';
 export { Swatch } from './Swatch';
 export { Tabs } from './Tabs';

@@ -13,7 +13,6 @@ export const common = {
   more: 'One more: {{label}}',
   reason: 'Reason',
   required: 'Fill this in.',
-  unsynced: 'Unsynced',
   pieces_one: '{{count}} piece',
   pieces_other: '{{count}} pieces',
   perimeter: 'Perimeter',

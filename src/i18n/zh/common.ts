@@ -15,7 +15,6 @@ export const common: typeof english = {
   more: '增加一件：{{label}}',
   reason: '原因',
   required: '请填写此项。',
-  unsynced: '未同步',
   pieces_one: '{{count}} 件',
   pieces_other: '{{count}} 件',
   perimeter: '周长',

@@ -1,3 +1,3 @@
 export { copyName, openCopies, useCopies } from './copies';
 export { count, download, read, watch } from './read';
-export { listSource, recordSource, recordsSource, type BoundedQuery, type Source } from './sources';
+export { listSource, PAGE_SIZE, recordSource, recordsSource, type Source } from './sources';

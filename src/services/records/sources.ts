@@ -45,8 +45,11 @@ export function recordSource<C extends Collection>(
   };
 }
 
+/** The limit of a list's first page. */
+export const PAGE_SIZE = 20;
+
 /** No screen reads without a bound. */
-export type BoundedQuery<C extends Collection> = Query<C> & { limit: number };
+type BoundedQuery<C extends Collection> = Query<C> & { limit: number };
 
 export function listSource<C extends Collection>(query: BoundedQuery<C>): Source<Collections[C][]> {
   const { from, where = [], orderBy = [], limit } = query;
