@@ -6,6 +6,7 @@ import type { Lens } from './geometry/lens';
 import { Scene } from './layers/Scene';
 import { PictureSheet } from './stage/PictureSheet';
 import { Stage } from './stage/Stage';
+import { useHasPainted } from './useHasPainted';
 import type { Viewer } from './useViewer';
 
 interface Props extends Frame {
@@ -22,9 +23,13 @@ export function ArtworkView({ artwork, viewer, name, onDamaged, ...frame }: Prop
   const { t } = useTranslation();
   const { focus, layers, turned } = viewer;
   const { bounds, picture } = artwork;
+  // The geometry is painted first. Text layout and gesture handlers follow one frame later.
+  const hasPainted = useHasPainted();
   const paint = useCallback(
-    (lens: Lens) => <Scene drawing={artwork} lens={lens} focus={focus} layers={layers} />,
-    [artwork, focus, layers],
+    (lens: Lens) => (
+      <Scene drawing={artwork} lens={lens} focus={focus} layers={layers} showText={hasPainted} />
+    ),
+    [artwork, focus, layers, hasPainted],
   );
   return (
     <Stage
@@ -35,6 +40,7 @@ export function ArtworkView({ artwork, viewer, name, onDamaged, ...frame }: Prop
       bounds={bounds}
       label={t('drawing.of', { name })}
       hasMinimap={!frame.inPage && artwork.plate !== null}
+      interactive={hasPainted}
       paint={picture ? undefined : paint}
     >
       {picture && (

@@ -10,8 +10,14 @@ import { MeasureLength, MeasureLine } from './Measure';
 import { OriginArrows, OriginNames } from './Origin';
 import { Plate, type LayerProps } from './Plate';
 
+interface Props extends LayerProps {
+  focus: Focus;
+  layers: Layers;
+  showText: boolean;
+}
+
 /** Every layer of one view of a nest, in paint order. */
-export function Scene({ focus, layers, ...view }: LayerProps & { focus: Focus; layers: Layers }) {
+export function Scene({ focus, layers, showText, ...view }: Props) {
   const { drawing, lens } = view;
   const selection = focus?.tool === 'part' && focus.pieces.length > 0 ? focus : null;
   const cutPath = focus?.tool === 'cutPath' ? focus : null;
@@ -34,9 +40,9 @@ export function Scene({ focus, layers, ...view }: LayerProps & { focus: Focus; l
           {measure && <MeasureLine ends={measure.ends} lens={lens} />}
         </Canvas>
       )}
-      {layers.labels && !cutPath && <Labels {...view} selection={selection} />}
+      {showText && layers.labels && !cutPath && <Labels {...view} selection={selection} />}
       {cutPath && <CutNumbers {...view} step={cutPath.step} />}
-      {isOriginVisible && <OriginNames lens={lens} />}
+      {showText && isOriginVisible && <OriginNames lens={lens} />}
       {measure && <MeasureLength ends={measure.ends} lens={lens} />}
     </>
   );

@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useMemo, useState, type ReactNode, type Ref } from 'react';
+import { useDeferredValue, useMemo, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import type { Box } from '@core/drawing/types';
@@ -18,25 +18,16 @@ interface Props extends Frame, TouchProps {
   /** The accessibility label. */
   label: string;
   hasMinimap: boolean;
+  interactive: boolean;
   /** Renders one view. Without it the stage shows only `children`, which are never redrawn. */
   paint?: Paint;
   children?: ReactNode;
   onZoomed(zoomedIn: boolean): void;
 }
 
-/** False until the frame after the first render. */
-function useHasPainted() {
-  const [hasPainted, setHasPainted] = useState(false);
-  useEffect(() => {
-    const frameId = requestAnimationFrame(() => setHasPainted(true));
-    return () => cancelAnimationFrame(frameId);
-  }, []);
-  return hasPainted;
-}
-
 /** Fills its parent with a drawing that can be panned, zoomed and tapped. */
 export function Stage({ ref, bounds, label, hasMinimap, paint, children, ...props }: Props) {
-  const { width, height, top, right, bottom, onZoomed, ...touchProps } = props;
+  const { width, height, top, right, bottom, interactive, onZoomed, ...touchProps } = props;
   const { turned, inPage, zoomedIn } = touchProps;
   const range = useMemo(() => {
     const margin = inPage ? space.md : space.lg;
@@ -49,9 +40,8 @@ export function Stage({ ref, bounds, label, hasMinimap, paint, children, ...prop
     const { x, y, mmPerPoint } = camera.get();
     return { transform: [{ scale: 1 / mmPerPoint }, { translateX: -x }, { translateY: -y }] };
   });
-  // Neither the sheet under the detail sheet nor the gesture handlers may delay a paint.
+  // The sheet that the detail sheet covers must not delay a highlight.
   const deferredPaint = useDeferredValue(paint);
-  const hasPainted = useHasPainted();
 
   return (
     <View accessible role="img" aria-label={label} style={styles.stage}>
@@ -71,7 +61,7 @@ export function Stage({ ref, bounds, label, hasMinimap, paint, children, ...prop
         )}
       </Animated.View>
       {hasMinimap && zoomedIn && <Minimap camera={camera} range={range} />}
-      {hasPainted && (
+      {interactive && (
         <TouchSurface {...touchProps} camera={camera} range={range} animateCamera={animateCamera} />
       )}
     </View>
