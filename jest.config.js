@@ -14,6 +14,8 @@ const underNode = name => ({
 
 module.exports = {
   testTimeout: 60_000,
+  // Jest's default is a single worker on two cores.
+  maxWorkers: 3,
   projects: [
     underNode('unit'),
     { ...underNode('server'), setupFilesAfterEnv: ['<rootDir>/test/support/serverSetup.ts'] },

@@ -20,6 +20,7 @@ export default defineConfig({
     locale: 'en-GB',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: getChromiumOptions(),
+    // Without a GPU, Chromium emulates one, which costs more CPU than plain software compositing.
+    launchOptions: getChromiumOptions('--disable-gpu'),
   },
 });

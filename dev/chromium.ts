@@ -3,8 +3,8 @@ import { HOST } from './emulatorEnv';
 import { findChromium } from './prerequisites';
 
 /** Launch options for the browser tests and benchmarks. */
-export const getChromiumOptions = (): LaunchOptions => ({
+export const getChromiumOptions = (...extraArgs: string[]): LaunchOptions => ({
   executablePath: findChromium(),
   // After a connection error the Firestore SDK probes google.com, so only HOST is resolvable.
-  args: [`--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${HOST}`],
+  args: [`--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${HOST}`, ...extraArgs],
 });

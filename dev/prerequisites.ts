@@ -17,11 +17,17 @@ export function findFirebase(): string {
   return need(onPath('firebase'), 'The Firebase CLI is not on PATH: npm install -g firebase-tools');
 }
 
+/** The headless shell comes first, because it opens a page with much less CPU time. */
+const CHROMIUM_PROGRAMS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
+
 export const findChromium = () =>
   need(
-    process.env.CHROMIUM
-      ? [process.env.CHROMIUM]
-      : ['chromium', 'chromium-browser', 'google-chrome'].flatMap(onPath),
+    process.env.CHROMIUM ? [process.env.CHROMIUM] : CHROMIUM_PROGRAMS.flatMap(onPath),
     'Chromium was not found. Put it on PATH, or set CHROMIUM to its program.',
   );
 

@@ -16,9 +16,12 @@ async function runNpx(...args: string[]): Promise<number> {
 // Usage: test.ts server|e2e [runner arguments]. It starts the services that the suite needs.
 runCommand(async atExit => {
   const [suite, ...runnerArgs] = process.argv.slice(2);
+  // In a run of a few minutes, the JVM's optimizing compiler costs more CPU time than it saves.
+  process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
+
   if (suite === 'server') {
     atExit((await startEmulators({ only: ['auth', 'firestore'] })).stop);
-    return runNpx('jest', ...runnerArgs, '--maxWorkers=3', '--selectProjects=server');
+    return runNpx('jest', ...runnerArgs, '--selectProjects=server');
   }
 
   findChromium();

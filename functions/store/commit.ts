@@ -1,4 +1,9 @@
-import { FieldValue, type DocumentData, type Transaction } from 'firebase-admin/firestore';
+import {
+  FieldValue,
+  GrpcStatus,
+  type DocumentData,
+  type Transaction,
+} from 'firebase-admin/firestore';
 import type { Collection, Collections } from '@core/collections';
 import { firestore } from './admin';
 import { Reader, reference } from './reader';
@@ -47,9 +52,19 @@ export class Commit extends Reader {
   }
 }
 
-/** Runs `work` as a transaction. After a collision it runs again, so it must do nothing else. */
+/** The emulator's message for an aborted transaction. The SDK retries only production's message. */
+const EMULATOR_ABORT_MESSAGE = 'Transaction is invalid or closed';
+
+/** Runs `work` as a transaction. It is retried on contention, so it must have no side effects. */
 export const commit = <Result>(work: (tx: Commit) => Promise<Result>): Promise<Result> =>
-  firestore().runTransaction(transaction => work(new Commit(transaction)));
+  firestore().runTransaction(async transaction => {
+    try {
+      return await work(new Commit(transaction));
+    } catch (error) {
+      const wasAborted = error instanceof Error && error.message.includes(EMULATOR_ABORT_MESSAGE);
+      throw wasAborted ? Object.assign(error, { code: GrpcStatus.ABORTED }) : error;
+    }
+  });
 
 /** The emulator hangs on a commit over 4 MiB. */
 const RECORDS_PER_BATCH = 200;

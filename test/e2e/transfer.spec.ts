@@ -27,6 +27,16 @@ async function aJobElsewhereWith(plateId) {
   return job;
 }
 
+/** Types with the page's timers paused, so that a slow test machine cannot split the input. */
+async function typeAsScannerGun(page, text) {
+  const pageTime = await page.evaluate(
+    () => new Promise(resolve => setTimeout(() => resolve(Date.now()))),
+  );
+  await page.clock.pauseAt(pageTime + 3_000);
+  await page.keyboard.type(text);
+  await page.clock.resume();
+}
+
 async function openForm(phone, shop) {
   const { job } = await aNest(shop);
   await phone.signIn(shop.users.operator);
@@ -77,7 +87,8 @@ test('a denied camera is explained, and typing continues', async ({ phone, shop 
 test('a URL on a label is shown as plain text', async ({ page, phone, shop }) => {
   await openForm(phone, shop);
 
-  await phone.field('Plate ID').pressSequentially('https://mill.example/c?id=7\n');
+  await phone.field('Plate ID').click();
+  await typeAsScannerGun(page, 'https://mill.example/c?id=7\n');
 
   await expect(phone.text('https://mill.example/c?id=7')).toBeVisible();
   await expect(page.getByRole('link')).toHaveCount(0);
@@ -91,13 +102,13 @@ test("a scanner gun's second label replaces the first plate and its measurement"
 }) => {
   await openForm(phone, shop);
   await phone.field('Plate ID').click();
-  await page.keyboard.type('ACME STEEL\nPlate: P-1\nHeat: 0700001\nThk: 10\n');
+  await typeAsScannerGun(page, 'ACME STEEL\nPlate: P-1\nHeat: 0700001\nThk: 10\n');
   await expect(phone.field('Measured thickness')).toBeFocused();
   await expect(phone.field('Heat number')).toHaveValue('0700001');
   await page.keyboard.type('10.1');
 
   await phone.field('Plate ID').clear();
-  await page.keyboard.type('Plate: P-2\nHeat: 0700002\nThk: 10\n');
+  await typeAsScannerGun(page, 'Plate: P-2\nHeat: 0700002\nThk: 10\n');
 
   await expect(phone.field('Plate ID')).toHaveValue('P-2');
   await expect(phone.field('Heat number')).toHaveValue('0700002');

@@ -3,6 +3,8 @@ import type { TextInputProps } from 'react-native';
 
 /** Longer than the delay between a gun's keystrokes, and shorter than a person's next tap. */
 const IDLE_TIMEOUT_MS = 200;
+/** Inside a line, a pause is more likely a stalled link, and submitting would truncate a value. */
+const MID_LINE_TIMEOUT_MS = 1_500;
 
 const insertLineBreaks = (text: string, lineEnds: number[]) =>
   [0, ...lineEnds].map((start, index) => text.slice(start, lineEnds[index])).join('\n');
@@ -27,9 +29,9 @@ export function useScannerGun(onSubmit: (text: string) => void) {
     return text;
   }
 
-  function scheduleSubmit(fieldText: string) {
+  function scheduleSubmit(fieldText: string, timeoutMs: number) {
     clearTimeout(idleTimer.current);
-    idleTimer.current = setTimeout(() => onSubmit(flushInput(fieldText)), IDLE_TIMEOUT_MS);
+    idleTimer.current = setTimeout(() => onSubmit(flushInput(fieldText)), timeoutMs);
   }
 
   const inputProps = {
@@ -38,10 +40,10 @@ export function useScannerGun(onSubmit: (text: string) => void) {
     blurOnSubmit: false,
     onSubmitEditing({ nativeEvent: { text } }) {
       lineEnds.current.push(text.length);
-      scheduleSubmit(text);
+      scheduleSubmit(text, IDLE_TIMEOUT_MS);
     },
     onChange({ nativeEvent: { text } }) {
-      if (lineEnds.current.length > 0) scheduleSubmit(text);
+      if (lineEnds.current.length > 0) scheduleSubmit(text, MID_LINE_TIMEOUT_MS);
     },
   } satisfies TextInputProps;
 
