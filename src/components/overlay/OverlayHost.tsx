@@ -14,7 +14,7 @@ let lastKey = 0;
 
 export function OverlayHost({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<{ key: number; message: string } | null>(null);
-  // iOS presents one modal at a time, so sheets wait their turn.
+  // A queue: only the first sheet is shown.
   const [sheets, setSheets] = useState<{ key: number; sheet: ReactNode }[]>([]);
 
   const overlay = useMemo((): Overlay => {

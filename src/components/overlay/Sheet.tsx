@@ -1,10 +1,11 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, size, space, tones } from '@/constants';
 import { Inline, layout, Text } from '../common';
+import { ModalLayer } from './ModalLayer';
 
 interface Props {
   title: string;
@@ -17,14 +18,7 @@ export function Sheet({ title, warning, onDismiss, children }: Props) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onDismiss}
-    >
+    <ModalLayer title={title} onDismiss={onDismiss}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top }]}>
         <Pressable
           role="button"
@@ -45,7 +39,7 @@ export function Sheet({ title, warning, onDismiss, children }: Props) {
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </ModalLayer>
   );
 }
 
