@@ -1,7 +1,7 @@
 import { seesWorkshop } from '@core/shop/access';
-import { shopDay } from '@core/shop/time';
 import * as shop from '@/services/shopSources';
 import { serverNow, useSettings } from '@/stores';
+import { getShopToday } from '@/utils';
 import { useUser } from './useSignedIn';
 import { useRecord, useSource } from './useSource';
 
@@ -27,5 +27,5 @@ export function useWorkshop() {
 /** The shop's day, which starts at the company's hour in the company's time zone. */
 export function useToday() {
   const { data: company } = useCompany();
-  return company ? shopDay(serverNow(), company) : undefined;
+  return company ? getShopToday(serverNow(), company) : undefined;
 }

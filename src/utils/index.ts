@@ -3,3 +3,4 @@ export * from './errors';
 export * from './figures';
 export * from './machineChoice';
 export * from './clockTime';
+export * from './shopToday';

@@ -2,7 +2,6 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { monthOf } from '@core/reports/range';
-import { shopDay } from '@core/shop/time';
 import { Empty, Loaded, Screen, WaitingScreen } from '@/components/common';
 import {
   MonthPicker,
@@ -15,13 +14,14 @@ import {
 import { useCompany, useUser } from '@/hooks';
 import { selectCurrentResult, usePerformance } from '@/hooks/useReports';
 import { serverNow, useOffline } from '@/stores';
+import { getShopToday } from '@/utils';
 
 export function PerformanceScreen() {
   const { t } = useTranslation();
   const company = useCompany();
   const title = t('common.screens.performance');
   if (!company.data) return <WaitingScreen title={title} from={company} />;
-  return <Performance title={title} thisMonth={monthOf(shopDay(serverNow(), company.data))} />;
+  return <Performance title={title} thisMonth={monthOf(getShopToday(serverNow(), company.data))} />;
 }
 
 function Performance({ title, thisMonth }: { title: string; thisMonth: string }) {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReportRow, ReportTab } from '@core/reports/results';
-import { shopDay, type Day } from '@core/shop/time';
+import type { Day } from '@core/shop/time';
 import { PagedList, Screen, Tabs, WaitingScreen } from '@/components/common';
 import { OfflineScreen, ReportCard, ReportNotes, REPORTS, Summary } from '@/components/reports';
 import { useRefresh, useReportFilters } from '@/components/reports';
@@ -9,14 +9,14 @@ import { useCompany, useProjectName } from '@/hooks';
 import { selectCurrentResult, useReport } from '@/hooks/useReports';
 import type { ScreenProps } from '@/navigation/types';
 import { serverNow, useOffline } from '@/stores';
-import { dotted, formatTime } from '@/utils';
+import { dotted, formatTime, getShopToday } from '@/utils';
 
 export function ReportScreen(props: ScreenProps<'Report'>) {
   const { t } = useTranslation();
   const company = useCompany();
   const title = t(`reports.types.${props.route.params.type}.title`);
   if (!company.data) return <WaitingScreen title={title} from={company} />;
-  return <Report {...props} title={title} today={shopDay(serverNow(), company.data)} />;
+  return <Report {...props} title={title} today={getShopToday(serverNow(), company.data)} />;
 }
 
 type Props = ScreenProps<'Report'> & { title: string; today: Day };
