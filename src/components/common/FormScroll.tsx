@@ -40,7 +40,9 @@ export function FormScroll({ ref, ...props }: ScrollViewProps & { ref?: Ref<Scro
         props.onScroll?.(event);
       }}
       onLayout={event => {
-        if (Keyboard.isVisible()) scrollToFocusedField(event.nativeEvent.layout.height);
+        // iOS resizes on keyboardWillShow, but `isVisible` is true only after keyboardDidShow.
+        const mayHaveKeyboard = Platform.OS === 'ios' || Keyboard.isVisible();
+        if (mayHaveKeyboard) scrollToFocusedField(event.nativeEvent.layout.height);
         props.onLayout?.(event);
       }}
     />

@@ -16,7 +16,11 @@ export function HomeScreen() {
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.screen}>
       <OfflineBanner />
-      <ScrollView contentContainerStyle={[layout.column, layout.page]}>
+      {/* The scanner's modal is a descendant, so this view could capture its taps. */}
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[layout.column, layout.page]}
+      >
         <Masthead />
         <SignInAgain />
         {hasRole(user, 'operator') && <NextJob />}
