@@ -30,6 +30,8 @@ export function BottomTabs() {
         headerShown: false,
         tabBarInactiveTintColor: colors.quiet,
         tabBarLabelStyle: typography.small,
+        // BAR_HEIGHT is fixed, so Android would clip scaled labels. iOS never scales them.
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarStyle: { height: BAR_HEIGHT + insets.bottom },
       }}
