@@ -46,7 +46,8 @@ export function createDrawingCache(remote: MediaStore, files: FileStore, limitBy
 
   async function fetchAndKeep(key: MediaKey) {
     const { content } = key;
-    const cached = content ? await files.readBytes(pathOf(content)) : null;
+    // An unreadable file is a cache miss.
+    const cached = content ? await files.readBytes(pathOf(content)).catch(() => null) : null;
     const bytes = cached ?? (await remote.get(key));
     const kept = change(async sizes => {
       if (!content || bytes.length > limitBytes()) return;

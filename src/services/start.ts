@@ -12,7 +12,8 @@ async function start(settings: unknown, device: Device) {
   const project = projectSettings.safeParse(settings);
   if (!project.success) return 'unconfigured';
   startRuntime(project.data, device);
-  await resumeSession();
+  // After a storage error, the sign-in screen shows, and signing in opens the storage again.
+  await resumeSession().catch(error => console.warn('resumeSession failed:', error));
   return 'ready';
 }
 

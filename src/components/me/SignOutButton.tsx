@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useUnsyncedCount } from '@/hooks';
 import { signOut } from '@/services/session';
 import { useOffline } from '@/stores';
+import { errorText } from '@/utils';
 import { Button } from '../common';
 import { useSheets } from '../overlay';
 
 export function SignOutButton() {
   const { t } = useTranslation();
-  const { confirm } = useSheets();
+  const { confirm, toast } = useSheets();
   const unsynced = useUnsyncedCount();
   const offline = useOffline();
   const warnings = [
@@ -26,7 +27,7 @@ export function SignOutButton() {
         decline: t('me.signOut.stay'),
         risky: true,
       }));
-    if (agreed) await signOut();
+    if (agreed) await signOut().catch(error => toast(errorText(error)));
   }
 
   return <Button label={t('me.signOut.action')} icon={LogOut} variant="danger" onPress={onPress} />;

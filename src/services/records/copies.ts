@@ -19,13 +19,15 @@ export const copyName = ({ from, key }: Named) =>
 
 export async function openCopies(userId: string): Promise<void> {
   const { files } = runtime().device;
-  const folder = `users/${userId}/copies`;
+  const directory = `users/${userId}/copies`;
   const names = new Set<string>();
-  for (const file of (await files.list(folder)).sort((a, b) => a.modifiedAt - b.modifiedAt)) {
+  // Copies are a cache, so a file error must not block the session or its queue.
+  const storedFiles = await files.list(directory).catch(() => []);
+  for (const file of storedFiles.sort((a, b) => a.modifiedAt - b.modifiedAt)) {
     if (Date.now() - file.modifiedAt < KEPT_FOR) names.add(file.name);
-    else await files.remove(`${folder}/${file.name}`);
+    else await files.remove(`${directory}/${file.name}`).catch(() => {});
   }
-  useCopies.setState({ folder, names });
+  useCopies.setState({ folder: directory, names });
 }
 
 /** A copy that cannot be read is as good as none: the server has the original. */

@@ -3,7 +3,7 @@ import { within } from '@api/unanswered';
 import { queryClient, runtime, storage } from '@/lib';
 import { serverNow, useConnection, useSession, type Ending, type Session } from '@/stores';
 import { reconnect } from '../connection';
-import { openQueue } from '../queue';
+import { openQueue, QueueError } from '../queue';
 import { openCopies } from '../records';
 import { AUTH_TIMEOUT_MS, checkIn, renewToken, wantsNewToken } from './checkIn';
 import { hasExpired, readSession, removeSession, writeSession } from './storedSession';
@@ -57,8 +57,16 @@ export async function signIn(email: string, password: string): Promise<void> {
 export async function signOut(why?: Ending): Promise<void> {
   const { session, queue } = useSession.getState();
   stopUpkeep();
+  try {
+    await removeSession();
+  } catch {
+    // A restart would resume the stored session, so a manual sign-out must fail visibly.
+    if (!why && session && queue) {
+      stopUpkeep = keepUp(session.user.id, queue, signOut);
+      throw new QueueError('notSaved');
+    }
+  }
   queue?.stop();
-  await removeSession();
   const ended = why && session ? { why, email: session.user.email } : null;
   useSession.setState({ session: null, queue: null, ended });
   queryClient.clear();
