@@ -9,7 +9,9 @@ import { serveBuild } from './web/vite';
 
 /** Runs `npx ...args` with this process's terminal, and returns its exit code. */
 async function runNpx(...args: string[]): Promise<number> {
-  const [exitCode] = await once(spawn('npx', args, { stdio: 'inherit' }), 'exit');
+  // Vite's build sets NODE_ENV to `production` in this process.
+  const env = { ...process.env, NODE_ENV: 'test' };
+  const [exitCode] = await once(spawn('npx', args, { stdio: 'inherit', env }), 'exit');
   return exitCode ?? 1;
 }
 
@@ -31,9 +33,6 @@ runCommand(async atExit => {
   await Promise.all([seedDemoShop(), warmFunctions()]);
 
   // Arguments select Playwright tests, so the Jest screen tests run only without any.
-  if (runnerArgs.length === 0) {
-    const exitCode = await runNpx('jest', '--selectProjects=screens');
-    if (exitCode !== 0) return exitCode;
-  }
-  return runNpx('playwright', 'test', ...runnerArgs);
+  if (runnerArgs.length > 0) return runNpx('playwright', 'test', ...runnerArgs);
+  return (await runNpx('jest', 'test/screens')) || runNpx('playwright', 'test');
 });

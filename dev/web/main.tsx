@@ -1,8 +1,6 @@
 import './standIns/network';
-import { disableNetwork } from 'firebase/firestore';
 import { createRoot } from 'react-dom/client';
 import { App } from '@/App';
-import { runtime } from '@/lib';
 import { DEMO_PROJECT } from '../emulatorEnv';
 import { Panel } from './Panel';
 import { standInDevice } from './standIns';
@@ -13,9 +11,3 @@ createRoot(document.getElementById('phone')!).render(
 // A narrow window is the phone alone.
 if (matchMedia('(min-width: 900px)').matches)
   createRoot(document.getElementById('panel')!).render(<Panel />);
-
-// The Firestore emulator keeps serving the listeners of a page that did not close its channel,
-// which slows every later write.
-addEventListener('pagehide', ({ persisted }) => {
-  if (!persisted) void disableNetwork(runtime().db);
-});

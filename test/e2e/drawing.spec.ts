@@ -5,7 +5,7 @@ import { putMedia, sha256 } from '@functions/store';
 import { aJob, aShop } from '../support/shop';
 import { createDrawing, createViewerNest } from '../support/viewerNest';
 import { createStageDriver } from './drawingStage';
-import { aNest, expect, test } from './fixtures';
+import { aNest, cleanUpShop, expect, test } from './fixtures';
 import { phoneOn } from './phone';
 
 // Points on the plate of createViewerNest, in millimetres.
@@ -46,6 +46,8 @@ async function expectUncovered(platePoint) {
 
 // Signing in takes longer than most of these tests, so they share one page and start from Home.
 test.describe.configure({ mode: 'default' });
+
+test.afterAll(() => cleanUpShop(shop));
 
 test.beforeAll(async ({ browser }) => {
   shop = await aShop();

@@ -12,24 +12,29 @@ Object.assign(process.env, emulatorEnv());
 
 export { expect };
 
+/**
+ * Removes what would slow each later test. Every phone lists all stations. The emulator re-runs the
+ * listeners of a closed page on every write, until the security rules deny their user.
+ */
+export const cleanUpShop = shop =>
+  commit(async tx => {
+    for (const station of Object.values(shop.stations)) tx.remove('stations', station.id);
+    for (const user of Object.values(shop.users)) tx.remove('users', user.id);
+  });
+
 export const test = base.extend({
   /** A workshop of this test's own, so that tests can run side by side. */
   async shop({ baseURL: _ }, provide) {
     const shop = await aShop();
     await provide(shop);
-    // Every phone lists all stations, so leftover ones would slow each later test.
-    await commit(async tx => {
-      for (const station of Object.values(shop.stations)) tx.remove('stations', station.id);
-    });
+    await cleanUpShop(shop);
   },
 
   /** A missing export shows only at run time, so any page error fails the test. */
-  async phone({ page }, provide, testInfo) {
+  async phone({ page }, provide) {
     const errors = [];
     page.on('pageerror', error => errors.push(error.stack));
     await provide(phoneOn(page));
-    // Fires `pagehide`, on which the app closes its Firestore channel.
-    if (testInfo.status === 'passed') await page.goto('about:blank');
     expect(errors).toEqual([]);
   },
 
