@@ -28,6 +28,7 @@ export function useLeaveGuard(filled: boolean) {
 
   return (step: () => void = navigation.goBack) => {
     saved.current = true;
-    step();
+    // The user may have left during the save, and `goBack` would then pop another screen.
+    if (navigation.isFocused()) step();
   };
 }

@@ -2,7 +2,7 @@ import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import type { Collection } from '@core/collections';
 import { queryClient } from '@/lib';
-import { read, recordSource, watch, type Source } from '@/services/records';
+import { read, recordSource, watchSource, type Source } from '@/services/records';
 
 /** What a screen knows of something that it asked for. With neither data nor error, it is loading. */
 export interface Loadable<Value> {
@@ -18,7 +18,7 @@ function feedCache(source: Source<unknown>): () => void {
   const { key } = source;
   const feed = feeds.get(key) ?? {
     readers: 0,
-    stop: watch(source, value => queryClient.setQueryData([key], value)),
+    stop: watchSource(source, value => queryClient.setQueryData([key], value)),
   };
   feeds.set(key, feed);
   feed.readers++;

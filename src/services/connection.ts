@@ -16,6 +16,18 @@ export function reconnect(): void {
   void disableNetwork(db).then(() => enableNetwork(db));
 }
 
+let lastProbeTime = 0;
+
+/**
+ * Reconnects after a request went unanswered while the status was `online`. Wi-Fi can fail without
+ * closing the stream, and only a new connection attempt reveals that.
+ */
+export function probeConnection(): void {
+  if (isOffline() || Date.now() - lastProbeTime < RECONNECT_EVERY_MS) return;
+  lastProbeTime = Date.now();
+  reconnect();
+}
+
 /**
  * Judges the connection by a listener on the user's own record. `onRecord` gets the record, or
  * null when the server would not give it.

@@ -72,6 +72,13 @@ test.describe('a supervisor', () => {
     await expect(phone.text('0 of 7 cut')).toBeVisible();
   });
 
+  test('keeps a typed reason after a tap outside the sheet', async ({ phone }) => {
+    await phone.tap('Reverse report');
+    await phone.field('Reason').fill('Reported on the wrong job');
+    await phone.tap('Close');
+    await expect(phone.field('Reason')).toHaveValue('Reported on the wrong job');
+  });
+
   test('closes a job short after seeing which machine holds its file', async ({ page, phone }) => {
     await phone.tap('Close job');
     const prompt = page.getByRole('dialog');

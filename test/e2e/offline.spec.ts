@@ -13,6 +13,21 @@ async function openOfflineData(phone) {
   await phone.tap(/^Offline Data/);
 }
 
+test('the offline banner shows when requests hang on an open connection', async ({
+  page,
+  phone,
+  shop,
+}) => {
+  await phone.signIn(shop.users.operator);
+  await expect(phone.button(/0 open/)).toBeVisible();
+
+  // The route never responds, and it does not affect the stream that is already open.
+  await page.route(/Listen\/channel/, () => {});
+  await phone.tap('Part Query');
+
+  await expect(phone.text('Offline. Showing what is saved')).toBeVisible({ timeout: 30_000 });
+});
+
 test.describe('a cut report saved in airplane mode', () => {
   let job;
   let parts;

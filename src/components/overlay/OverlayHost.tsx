@@ -21,7 +21,7 @@ export function OverlayHost({ children }: { children: ReactNode }) {
     function open<Result>(
       title: string,
       content: (close: (result?: Result) => void) => ReactNode,
-      warning = false,
+      { warning = false, canDismiss = (): boolean => true } = {},
     ) {
       Keyboard.dismiss();
       return new Promise<Result | undefined>(resolve => {
@@ -31,7 +31,11 @@ export function OverlayHost({ children }: { children: ReactNode }) {
           resolve(result);
         };
         const sheet = (
-          <Sheet title={title} warning={warning} onDismiss={() => close()}>
+          <Sheet
+            title={title}
+            warning={warning}
+            onDismiss={() => (canDismiss() ? close() : Keyboard.dismiss())}
+          >
             <Fragment key={key}>{content(close)}</Fragment>
           </Sheet>
         );
@@ -43,13 +47,20 @@ export function OverlayHost({ children }: { children: ReactNode }) {
       sheet: open,
       choose: menu => open(menu.title, pick => <MenuBody menu={menu} pick={pick} />),
       confirm: question =>
-        open(
-          question.title,
-          answer => <QuestionBody question={question} answer={answer} />,
-          question.risky,
-        ).then(Boolean),
-      ask: prompt =>
-        open(prompt.title, close => <PromptBody prompt={prompt} close={close} />).then(Boolean),
+        open(question.title, answer => <QuestionBody question={question} answer={answer} />, {
+          warning: question.risky,
+        }).then(Boolean),
+      ask(prompt) {
+        // Once text is typed, only Cancel discards it: a glove easily touches the scrim.
+        let typedText = '';
+        return open(
+          prompt.title,
+          close => (
+            <PromptBody prompt={prompt} close={close} onChangeText={text => (typedText = text)} />
+          ),
+          { canDismiss: () => typedText === '' },
+        ).then(Boolean);
+      },
     };
   }, []);
 

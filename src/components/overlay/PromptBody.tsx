@@ -5,7 +5,13 @@ import { LIMITS } from '@core/fields';
 import { Button, ErrorNotice, Text, TextField } from '../common';
 import type { Prompt } from './useSheets';
 
-export function PromptBody({ prompt, close }: { prompt: Prompt; close(done: boolean): void }) {
+interface Props {
+  prompt: Prompt;
+  close(done: boolean): void;
+  onChangeText(text: string): void;
+}
+
+export function PromptBody({ prompt, close, onChangeText }: Props) {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const [tried, setTried] = useState(false);
@@ -25,7 +31,10 @@ export function PromptBody({ prompt, close }: { prompt: Prompt; close(done: bool
       <TextField
         label={prompt.label}
         value={text}
-        onChangeText={setText}
+        onChangeText={newText => {
+          setText(newText);
+          onChangeText(newText);
+        }}
         multiline
         maxLength={LIMITS.noteLength}
         error={tried && empty ? (prompt.whenEmpty ?? t('common.required')) : undefined}

@@ -1,3 +1,3 @@
 export { copyName, openCopies, useCopies } from './copies';
-export { count, download, read, watch } from './read';
+export { count, download, read, watchSource } from './read';
 export { listSource, PAGE_SIZE, recordSource, recordsSource, type Source } from './sources';

@@ -3,10 +3,12 @@ import { Unanswered, within } from '@api/unanswered';
 import type { Collection } from '@core/collections';
 import type { Query } from '@core/query';
 import { isOffline, useConnection } from '@/stores';
+import { probeConnection } from '../connection';
 import { readCopy, readFromOtherCopies, saveCopy } from './copies';
 import { compile, type Source } from './sources';
 
 const READ_TIMEOUT_MS = 15_000;
+const FIRST_SNAPSHOT_TIMEOUT_MS = 10_000;
 const RELISTEN_MS = 10_000;
 
 /**
@@ -49,28 +51,35 @@ export async function download<Value>(source: Source<Value>): Promise<Value> {
   return value;
 }
 
-/** Gives every answer of the server until stopped, and keeps the copy up to date. */
-export function watch<Value>(source: Source<Value>, onAnswer: (value: Value) => void): () => void {
-  let retry: ReturnType<typeof setTimeout> | undefined;
-  const listen = () =>
-    source.listen(
-      value => {
-        onAnswer(value);
-        // A full disk must not stop a live screen. The job then just lacks its offline mark.
-        saveCopy(source, value).catch(() => {});
-      },
-      () => {
-        clearTimeout(retry);
-        retry = setTimeout(() => {
-          stop();
-          stop = listen();
-        }, RELISTEN_MS);
-      },
-    );
-  let stop = listen();
+/** Passes each server snapshot to `onValue` and saves its copy. Returns the unsubscribe function. */
+export function watchSource<Value>(
+  source: Source<Value>,
+  onValue: (value: Value) => void,
+): () => void {
+  const probeTimer = setTimeout(probeConnection, FIRST_SNAPSHOT_TIMEOUT_MS);
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function handleSnapshot(value: Value) {
+    clearTimeout(probeTimer);
+    onValue(value);
+    // A full disk must not stop a live screen. The job then just lacks its offline mark.
+    saveCopy(source, value).catch(() => {});
+  }
+
+  function handleError() {
+    clearTimeout(probeTimer);
+    clearTimeout(retryTimer);
+    retryTimer = setTimeout(() => {
+      unsubscribe();
+      unsubscribe = source.listen(handleSnapshot, handleError);
+    }, RELISTEN_MS);
+  }
+
+  let unsubscribe = source.listen(handleSnapshot, handleError);
   return () => {
-    clearTimeout(retry);
-    stop();
+    clearTimeout(probeTimer);
+    clearTimeout(retryTimer);
+    unsubscribe();
   };
 }
 
