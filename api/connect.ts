@@ -3,6 +3,7 @@ import { connectAuthEmulator, initializeAuth, type Persistence } from 'firebase/
 import {
   connectFirestoreEmulator,
   initializeFirestore,
+  memoryEagerGarbageCollector,
   memoryLocalCache,
 } from 'firebase/firestore';
 import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
@@ -27,7 +28,9 @@ export function connect(settings: ProjectSettings, persistence: Persistence, nam
   const app = initializeApp({ apiKey, projectId }, name);
   const auth = initializeAuth(app, { persistence });
   // The SDK has no lasting cache on React Native, so no platform gets one: the app keeps its own.
-  const db = initializeFirestore(app, { localCache: memoryLocalCache() });
+  // The default LRU collector would hold up to 40 MB of documents that no screen shows.
+  const localCache = memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() });
+  const db = initializeFirestore(app, { localCache });
   const functions = getFunctions(app, region);
 
   if (emulatorHost) {
