@@ -14,7 +14,7 @@ export function createRemoteMediaStore(api: Api) {
     },
     async put(key: MediaKey, bytes: Uint8Array): Promise<void> {
       if (key.record !== 'inspections') throw new Error('A phone stores only inspection photos.');
-      const photo = { inspectionId: key.id, base64: fromByteArray(bytes) };
+      const photo = { inspectionId: key.id, authorId: key.authorId, base64: fromByteArray(bytes) };
       await api.call('putPhoto', photo, TRANSFER_TIMEOUT_MS);
     },
     /** It keeps no copy, and a device never deletes the shop's. */

@@ -28,6 +28,11 @@ export async function serve<Name extends CallName>(
   request: { auth?: Credentials; data: unknown },
   clock: Clock,
 ): Promise<CallResult<Name>> {
+  // Checked first: a refusal of another user's role would fail the author's queued work.
+  const authorId = (request.data as { authorId?: unknown } | null)?.authorId;
+  if (authorId && authorId !== request.auth?.uid) {
+    throw needsNewToken("authorId does not match the token's uid.");
+  }
   const caller = await checkCaller(request.auth, calls[name].callers);
 
   const parsed = calls[name].input.safeParse(request.data);
@@ -35,8 +40,6 @@ export async function serve<Name extends CallName>(
     const [{ path, message }] = parsed.error.issues;
     throw new Refusal('badInput', { problem: `${path.join('.') || 'input'}: ${message}` });
   }
-  if ('authorId' in parsed.data && parsed.data.authorId !== caller.id) {
-    throw needsNewToken('This work waits for its author to sign in.');
-  }
+
   return handlers[name](parsed.data as ParsedInput<Name>, { name, caller, clock });
 }

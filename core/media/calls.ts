@@ -17,6 +17,8 @@ export type MediaPlace = z.infer<typeof mediaPlace>;
 export type MediaKey = MediaPlace & {
   /** The field's value: the content's hash, by which a device caches it. The server makes it. */
   content?: string;
+  /** For a queued upload: the server defers it while the token is another user's. */
+  authorId?: string;
 };
 
 export const mediaCalls = {
@@ -27,7 +29,11 @@ export const mediaCalls = {
   },
   putPhoto: {
     callers: ['inspector'],
-    input: z.object({ inspectionId: recordId, base64: z.string().max(2 * LIMITS.photoBytes) }),
+    input: z.object({
+      inspectionId: recordId,
+      authorId: recordId.nullish(),
+      base64: z.string().max(2 * LIMITS.photoBytes),
+    }),
     result: returns<{ photoKey: string }>(),
   },
 } satisfies CallTable;

@@ -25,11 +25,12 @@ export function createSender(shelf: Shelf, { api, media, worthTrying, onStalled 
   let wait = FIRST_WAIT_MS;
   let stopped = false;
 
-  async function deliver({ call, input, hasPhoto }: QueueItem) {
+  async function uploadItem({ call, input, hasPhoto }: QueueItem) {
     await api.call(call, input);
     const photo = hasPhoto && (await shelf.readPhoto(input.id));
     if (!photo) return;
-    await media.put({ record: 'inspections', id: input.id, field: 'photoKey' }, photo);
+    const { id, authorId } = input;
+    await media.put({ record: 'inspections', id, field: 'photoKey', authorId }, photo);
     await shelf.removePhoto(input.id);
   }
 
@@ -38,7 +39,7 @@ export function createSender(shelf: Shelf, { api, media, worthTrying, onStalled 
     const item = await shelf.mark(id, { syncState: 'pending', inDoubt: true, refusal: null });
     if (!item || stopped) return;
     try {
-      await deliver(item);
+      await uploadItem(item);
       await shelf.mark(id, { syncState: 'synced', inDoubt: false, refusal: null });
     } catch (error) {
       if (!(error instanceof Refusal) || stopped) throw error;

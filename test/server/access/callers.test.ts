@@ -92,12 +92,15 @@ test('a role that only the user record has requires a new token', async () => {
   await expect(call).rejects.toMatchObject({ code: 'unauthenticated' });
 });
 
-test("queued work sent with another user's token is deferred, not refused", async () => {
-  const { job } = await aJob(shop);
-  const input = aTransfer(shop.users.operator, job);
-  const call = actAs(shop.users.operator2).call('confirmDataTransfer', input);
-  await expect(call).rejects.toMatchObject({ code: 'unauthenticated' });
-});
+test.each(['operator2', 'receiver'])(
+  "queued work sent with %s's token is deferred, not refused",
+  async otherUser => {
+    const { job } = await aJob(shop);
+    const input = aTransfer(shop.users.operator, job);
+    const call = actAs(shop.users[otherUser]).call('confirmDataTransfer', input);
+    await expect(call).rejects.toMatchObject({ code: 'unauthenticated' });
+  },
+);
 
 test('an id that contains a path separator is refused', async () => {
   const call = actAs(shop.users.supervisor).call('closeJob', { jobId: 'a/parts/b' });

@@ -82,6 +82,12 @@ describe('photos', () => {
     await expect(upload).rejects.toMatchObject(refusal('notAllowed'));
   });
 
+  test("a queued photo sent with another user's token is deferred, not refused", async () => {
+    const queuedKey = { ...photoKey, authorId: shop.users.inspector.id };
+    const upload = openMediaStore(shop.users.operator).put(queuedKey, buildJpeg());
+    await expect(upload).rejects.toMatchObject({ code: 'unauthenticated' });
+  });
+
   test('a file that is not an image is refused', async () => {
     const upload = mediaStore.put(photoKey, Buffer.from('plain text'));
     await expect(upload).rejects.toMatchObject(refusal('notAPhoto'));
