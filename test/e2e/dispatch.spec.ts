@@ -94,7 +94,8 @@ test('an open job is acknowledged in at most 7 taps, one scan and the thickness'
   await phone.tap('Scan plate label');
   await phone.scan(`钢板号：P-${shop.tag}\n炉号：0724518\n牌号：S355J2+N\n规格：10×1500×3000`);
   await expect(phone.field('Measured thickness')).toBeFocused();
-  await page.keyboard.type('10,2');
+  // One input event: react-native-web selects the text on a timer after focus, between keystrokes.
+  await page.keyboard.insertText('10,2');
   await phone.tap('Confirm plate');
   await phone.tap('Send to machine');
   // The worst case: two machines are compatible, and neither is the default.
