@@ -1,5 +1,6 @@
 import { TURN } from '@core/drawing/edges';
 import { place } from '@core/drawing/placement';
+import { createSeededRandom } from '../seededRandom';
 import { cleat } from './profiles';
 import { sampleNest, type SampleNest } from './sampleNest';
 
@@ -11,24 +12,18 @@ const CLEATS = Array.from({ length: 20 }, (_, at) => ({
   profile: cleat(110 + 2 * (at % 5), 80, 24 + 2 * Math.floor(at / 5)),
 }));
 
-/** Park and Miller's generator: numbers from 0 to 1. */
-function seeded(seed: number): () => number {
-  let state = seed;
-  return () => (state = (state * 48_271) % 2_147_483_647) / 2_147_483_647;
-}
-
 /** Any number of near look-alikes, each at an angle of its own. */
 export function lookAlikeNest(count: number, seed = 1): SampleNest {
-  const random = seeded(seed);
+  const getRandom = createSeededRandom(seed);
   const rows = Math.ceil(Math.sqrt(count / 3));
   const pieces = Array.from({ length: count }, (_, at) => {
     const cell = {
       x: (Math.floor(at / rows) + 0.5) * CELL,
       y: ((at % rows) + 0.5) * CELL,
-      angle: random() * TURN,
+      angle: getRandom() * TURN,
       mirrored: false,
     };
-    const part = CLEATS[Math.floor(random() * CLEATS.length)];
+    const part = CLEATS[Math.floor(getRandom() * CLEATS.length)];
     return { ...part, ...cell, ...place({ x: -57, y: -40 }, cell) };
   });
   return sampleNest(
